@@ -1,0 +1,30 @@
+// A zone with clock changes, so that date tests mean the same on every machine.
+process.env.TZ = 'Europe/London';
+
+const nativePackages = [
+    '(jest-)?react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    '@react-navigation',
+    '@gorhom',
+    'color',
+    'gifted-charts-core',
+];
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: [
+        {
+            displayName: 'node',
+            testMatch: ['**/__tests__/**/*.test.ts'],
+            transform: { '\\.ts$': '@swc/jest' },
+        },
+        {
+            displayName: 'native',
+            preset: 'jest-expo',
+            testMatch: ['**/__tests__/**/*.test.tsx'],
+            transformIgnorePatterns: [`/node_modules/(?!${nativePackages.join('|')})`],
+        },
+    ],
+};
