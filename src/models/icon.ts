@@ -1,0 +1,4 @@
+/** The names in the app's one icon set. */
+import type MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+
+export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
