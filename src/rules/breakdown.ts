@@ -1,0 +1,87 @@
+/** The factor sheet's rows, which add up to the score, and what moved since the day before. */
+import { FACTOR_NAMES, type FactorName } from '../../contract/vocabulary';
+import { FACTOR_WORDS } from '../data/factors';
+import {
+    type Assessment,
+    type DataFactor,
+    type Load,
+    type Signal,
+    SIGNAL_NAMES,
+    type SignalName,
+} from '../models/assessment';
+import type { Readiness } from '../models/readiness';
+import { capitalise, durationOf, listOf, signed } from '../utils/words';
+import { PAIN_CAP, pointsOf } from './readiness';
+import { READINGS_FOR_USUAL } from './signals';
+import { regionsFeeling } from './verdict';
+
+export interface FactorRow {
+    name: FactorName;
+    detail: string;
+    points: number;
+    /** Set where the factor has a history to chart. */
+    chart?: DataFactor;
+}
+
+const UNITS = { hrv: 'ms', restingHr: 'bpm' };
+
+const LOAD_LACKS = {
+    sessions: 'No workouts logged yet',
+    weeks: 'Counts after 4 weeks of workouts',
+    volume: 'Too little training in 4 weeks to compare',
+};
+
+export function readingText(name: SignalName, value: number): string {
+    return name === 'sleep' ? durationOf(value) : `${Math.round(value)}\u00a0${UNITS[name]}`;
+}
+
+export function signalDetail(name: SignalName, { reading, usual, known }: Signal, isToday: boolean): string {
+    const usualText = usual && `usual ${name === 'sleep' ? durationOf(usual) : Math.round(usual)}`;
+    if (reading !== undefined) {
+        const learning = `Learning your usual: ${known} of ${READINGS_FOR_USUAL} nights`;
+        return `${readingText(name, reading)} · ${usualText ?? learning}`;
+    }
+    if (known === 0 && name !== 'sleep') return `No ${FACTOR_WORDS[name]} from your device`;
+    const awaited = name === 'sleep' ? 'Last night is not in yet' : 'Not in yet';
+    return [isToday ? awaited : 'No reading that day', usualText].filter(Boolean).join(' · ');
+}
+
+export function loadDetail(load: Load): string {
+    return load.lacks ? LOAD_LACKS[load.lacks] : `${Number(load.ratio.toFixed(2))}× your usual week`;
+}
+
+export function breakdownOf({ signals, load, marks }: Assessment, readiness: Readiness, isToday: boolean) {
+    const row = (name: FactorName, detail: string): FactorRow => ({ name, detail, points: pointsOf(readiness, name) });
+    const bites = ({ points }: FactorRow) => points !== 0;
+    const data = [
+        ...SIGNAL_NAMES.map((name) => ({ ...row(name, signalDetail(name, signals[name], isToday)), chart: name })),
+        { ...row('load', loadDetail(load)), chart: 'load' as const },
+    ].sort((a, b) => Math.abs(b.points) - Math.abs(a.points));
+
+    return {
+        up: data.filter(({ points }) => points > 0),
+        down: data.filter(({ points }) => points < 0),
+        level: data.filter(({ points }) => points === 0),
+        limit: [row('limit', 'The score stays between 0 and 100')].filter(bites),
+        feel: [
+            row('stiff', capitalise(listOf(regionsFeeling(marks, 'stiff')))),
+            row('sore', capitalise(listOf(regionsFeeling(marks, 'sore')))),
+            row('floor', 'The score never goes under 0'),
+            row('painCap', `${capitalise(listOf(regionsFeeling(marks, 'pain')))} · at most ${PAIN_CAP}`),
+        ].filter(bites),
+    };
+}
+
+/** For example "Up 8 on yesterday: HRV +11, sleep +7, soreness −10." */
+export function changeSince(earlier: Readiness | undefined, readiness: Readiness, isToday: boolean): string {
+    const when = isToday ? 'yesterday' : 'the day before';
+    if (!earlier) return `No score ${when} to compare with.`;
+
+    const moves = FACTOR_NAMES.map((name) => ({ name, moved: pointsOf(readiness, name) - pointsOf(earlier, name) }))
+        .filter(({ moved }) => moved !== 0)
+        .sort((a, b) => b.moved - a.moved)
+        .map(({ name, moved }) => `${FACTOR_WORDS[name]}\u00a0${signed(moved)}`);
+    const change = readiness.score - earlier.score;
+    const total = change === 0 ? `Same as ${when}` : `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on ${when}`;
+    return moves.length === 0 ? `${total}.` : `${total}: ${moves.join(', ')}.`;
+}

@@ -1,0 +1,76 @@
+/** The score in words: its headline, its one sentence of why, and where feel and data disagree. */
+import { REGIONS } from '../../contract/regions';
+import type { Feel } from '../../contract/vocabulary';
+import { FACTOR_WORDS } from '../data/factors';
+import { type Assessment, SIGNAL_NAMES } from '../models/assessment';
+import type { BodyMark } from '../models/body';
+import type { Readiness } from '../models/readiness';
+import { capitalise, listOf } from '../utils/words';
+import { PAIN_CAP, pointsOf } from './readiness';
+import { isScored, isShortSleep, READINGS_FOR_USUAL } from './signals';
+
+const GOOD_DATA_SCORE = 70;
+
+export function regionsFeeling(marks: readonly BodyMark[], feel: Feel): string[] {
+    return marks.filter((mark) => mark.feel === feel).map(({ region }) => REGIONS[region].name);
+}
+
+/** `low` is false for an ordinary day, which must not look like a fail. */
+export function headlineOf({ signals }: Assessment, readiness: Readiness): { words: string; low: boolean } {
+    const low = readiness.score < 45;
+    if (pointsOf(readiness, 'painCap') < 0) return { words: 'Held down by pain', low };
+    if (!Object.values(signals).some(isScored)) return { words: 'Early estimate', low };
+    if (readiness.score >= 65) return { words: 'Above your usual', low };
+    if (!low) return { words: 'Usual for you', low };
+    return { words: readiness.score >= 30 ? 'Below your usual' : 'Well below your usual', low };
+}
+
+function thinDataReason({ signals }: Assessment): string | undefined {
+    const all = Object.values(signals);
+    if (all.some(isScored)) return undefined;
+    const read = all.filter(({ reading }) => reading !== undefined);
+    if (read.length === 0) return 'Last night is not in yet.';
+    return `Learning your usual: ${Math.max(...read.map(({ known }) => known))} of ${READINGS_FOR_USUAL} nights.`;
+}
+
+function dataReason(readiness: Readiness): string | undefined {
+    function clause(sign: 1 | -1, one: string, several: string): string[] {
+        const names = [...SIGNAL_NAMES, 'load' as const]
+            .filter((name) => sign * pointsOf(readiness, name) > 0)
+            .sort((a, b) => sign * (pointsOf(readiness, b) - pointsOf(readiness, a)))
+            .slice(0, 2)
+            .map((name) => FACTOR_WORDS[name]);
+        return names.length === 0 ? [] : [`${listOf(names)} ${names.length === 1 ? one : several}`];
+    }
+    const clauses = [...clause(1, 'pushes it up', 'push it up'), ...clause(-1, 'pulls it down', 'pull it down')];
+    return clauses.length === 0 ? undefined : `${capitalise(clauses.join('; '))}.`;
+}
+
+function feelReason(marks: readonly BodyMark[], readiness: Readiness): string | undefined {
+    if (pointsOf(readiness, 'painCap') < 0) {
+        const hurting = regionsFeeling(marks, 'pain');
+        return `Pain in ${hurting.length === 1 ? `your ${hurting[0]}` : `${hurting.length} spots`} caps it at ${PAIN_CAP}.`;
+    }
+    const off = readiness.dataScore - readiness.score;
+    const [only, ...others] = marks.filter(({ feel }) => feel === 'stiff' || feel === 'sore');
+    if (!only || off === 0) return undefined;
+    return `${others.length === 0 ? `A ${only.feel} ${REGIONS[only.region].name}` : 'How you feel'} takes ${off} off.`;
+}
+
+export function reasonOf(assessment: Assessment, readiness: Readiness): string {
+    const data = [thinDataReason(assessment), dataReason(readiness)].filter(Boolean).join(' ');
+    return [data || 'Your readings match your usual.', feelReason(assessment.marks, readiness)].join(' ').trim();
+}
+
+export function disagreementOf({ readiness, marks, signals }: Assessment): string | undefined {
+    if (readiness && readiness.dataScore >= GOOD_DATA_SCORE) {
+        const [hurting] = regionsFeeling(marks, 'pain');
+        const [sore] = regionsFeeling(marks, 'sore');
+        if (hurting) return `Data is good, but your ${hurting} hurts.`;
+        if (sore) return `Data is good, but your ${sore} is sore.`;
+    }
+    if (isShortSleep(signals.sleep) && marks.every(({ feel }) => feel === 'loose')) {
+        return 'Short sleep, but nothing marked stiff or sore.';
+    }
+    return undefined;
+}
