@@ -1,0 +1,9 @@
+/** Settings for `npm run db:generate`. Paths are relative to the project's root. */
+import { defineConfig } from 'drizzle-kit';
+
+export default defineConfig({
+    dialect: 'postgresql',
+    casing: 'snake_case',
+    schema: './server/db/schema/*.ts',
+    out: './server/db/migrations',
+});
