@@ -1,5 +1,5 @@
 /** The production server: `npm run server`. */
-import { setTimeout } from 'node:timers';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { buildApp } from './app';
 import { runCommand } from './command';
@@ -25,7 +25,7 @@ runCommand(async () => {
 
     for (const signal of ['SIGINT', 'SIGTERM']) {
         process.on(signal, () => {
-            setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+            void delay(SHUTDOWN_GRACE_MS, undefined, { ref: false }).then(() => app.server.closeAllConnections());
             runCommand(() => app.close());
         });
     }
