@@ -1,0 +1,36 @@
+/** Keeps samples that carry no offset on the same dates when they are read again after a flight. */
+import type { HealthSamples, Sample } from '../../models/health';
+import type { ZoneStay } from '../../models/healthLog';
+import { phoneOffset } from './samples';
+
+/** More zones than anyone passes through in the week that is read again. */
+const STAYS_KEPT = 8;
+
+/** The zones that the phone has left. A clock change is not a move: the zone still explains the old offset. */
+function leftBehind(zones: readonly ZoneStay[]): readonly ZoneStay[] {
+    const last = zones[zones.length - 1];
+    return last && last.offsetMinutes === phoneOffset(last.until) ? zones.slice(0, -1) : zones;
+}
+
+export function zonesAfterRead(zones: readonly ZoneStay[], now: number): ZoneStay[] {
+    const past = leftBehind(zones).filter((stay) => stay.until <= now);
+    return [...past, { until: now, offsetMinutes: phoneOffset(now) }].slice(-STAYS_KEPT);
+}
+
+/** Gives a sample with no offset the one that the phone had when it could first have read it. */
+export function inOriginalZones(samples: Partial<HealthSamples>, zones: readonly ZoneStay[]): Partial<HealthSamples> {
+    const stays = leftBehind(zones);
+
+    function place<Each extends Sample>(sample: Each): Each {
+        const stay = sample.offsetMinutes === undefined && stays.find(({ until }) => sample.start <= until);
+        return stay ? { ...sample, offsetMinutes: stay.offsetMinutes } : sample;
+    }
+
+    return {
+        sleep: samples.sleep?.map(place),
+        restingHr: samples.restingHr?.map(place),
+        hrv: samples.hrv?.map(place),
+        steps: samples.steps,
+        workouts: samples.workouts?.map(place),
+    };
+}
