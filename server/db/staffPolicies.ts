@@ -9,6 +9,6 @@ export const ownPlayer = sql`user_id in (select user_id from club_links)`;
 
 export const staffRead = (rows: SQL = ownClub) => pgPolicy('staff_read', { for: 'select', using: rows });
 
-export function staffWrite(rows: SQL = ownClub, newRows: SQL = sql`true`) {
-    return pgPolicy('staff_write', { for: 'all', using: rows, withCheck: sql`${rows} and (${newRows})` });
+export function staffWrite(rows: SQL = ownClub, newRows?: SQL) {
+    return pgPolicy('staff_write', { for: 'all', using: rows, withCheck: newRows && sql`${rows} and (${newRows})` });
 }

@@ -169,12 +169,12 @@ CREATE INDEX "messages_by_club" ON "messages" USING btree ("club_id");--> statem
 CREATE INDEX "slots_by_club" ON "slots" USING btree ("club_id","start");--> statement-breakpoint
 CREATE INDEX "slots_by_player" ON "slots" USING btree ("booked_by") WHERE booked_by is not null;--> statement-breakpoint
 CREATE POLICY "staff_read" ON "club_links" AS PERMISSIVE FOR SELECT TO public USING (club_id = (select staff_club_id()) and status = 'active');--> statement-breakpoint
-CREATE POLICY "staff_write" ON "clubs" AS PERMISSIVE FOR ALL TO public USING (staff_login = current_user) WITH CHECK (staff_login = current_user and (true));--> statement-breakpoint
+CREATE POLICY "staff_write" ON "clubs" AS PERMISSIVE FOR ALL TO public USING (staff_login = current_user);--> statement-breakpoint
 CREATE POLICY "staff_read" ON "monthly_reviews" AS PERMISSIVE FOR SELECT TO public USING (club_id = (select staff_club_id()));--> statement-breakpoint
 CREATE POLICY "staff_write" ON "monthly_reviews" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id()) and by_staff) WITH CHECK (club_id = (select staff_club_id()) and by_staff and (user_id in (select user_id from club_links)));--> statement-breakpoint
 CREATE POLICY "staff_read" ON "shared_days" AS PERMISSIVE FOR SELECT TO public USING (club_id = (select staff_club_id()));--> statement-breakpoint
 CREATE POLICY "staff_write" ON "club_notes" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id())) WITH CHECK (club_id = (select staff_club_id()) and (user_id is null or user_id in (select user_id from club_links)));--> statement-breakpoint
-CREATE POLICY "staff_write" ON "matches" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id())) WITH CHECK (club_id = (select staff_club_id()) and (true));--> statement-breakpoint
+CREATE POLICY "staff_write" ON "matches" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id()));--> statement-breakpoint
 CREATE POLICY "staff_read" ON "messages" AS PERMISSIVE FOR SELECT TO public USING (club_id = (select staff_club_id()));--> statement-breakpoint
 CREATE POLICY "staff_write" ON "messages" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id()) and from_club) WITH CHECK (club_id = (select staff_club_id()) and from_club and (user_id in (select user_id from club_links)));--> statement-breakpoint
-CREATE POLICY "staff_write" ON "slots" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id())) WITH CHECK (club_id = (select staff_club_id()) and (true));
+CREATE POLICY "staff_write" ON "slots" AS PERMISSIVE FOR ALL TO public USING (club_id = (select staff_club_id())) WITH CHECK (club_id = (select staff_club_id()) and (booked_by is null));

@@ -54,7 +54,8 @@ export const slots = pgTable(
         readable('staff_role', table.staffRole, 80),
         thisCentury('start', table.start),
         between('minutes', table.minutes, 1, 600),
-        staffWrite(),
+        // Moving a booked slot would make a booking that the player never chose.
+        staffWrite(ownClub, sql`booked_by is null`),
     ],
 );
 
