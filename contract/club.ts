@@ -21,7 +21,7 @@ export type ClubLink = z.infer<typeof clubLink>;
 
 /** All that a club ever sees of a day. Strict, so that a note or a raw reading is refused. */
 const sharedDay = z.strictObject({
-    date: localDate,
+    date: localDate.startsWith('20', 'Use a date from 2000 to 2099'),
     score: z.int().min(0).max(100).nullable(),
     factors: z
         .array(z.strictObject({ name: z.enum(FACTOR_NAMES), delta: z.int().min(-100).max(100) }))
@@ -39,6 +39,12 @@ const sharedDay = z.strictObject({
 });
 export type SharedDay = z.infer<typeof sharedDay>;
 
+const sharedDays = z
+    .array(sharedDay)
+    .min(1)
+    .max(7)
+    .refine((days) => new Set(days.map((day) => day.date)).size === days.length, 'Send each date once');
+
 export const playerName = typedText('the name your club knows you by', 80);
 
 export const clubRoutes = {
@@ -55,5 +61,5 @@ export const clubRoutes = {
         ]),
         reply: clubLink,
     },
-    shareDays: { method: 'PUT', url: '/club/days', body: z.object({ days: z.array(sharedDay).min(1).max(7) }) },
+    shareDays: { method: 'PUT', url: '/club/days', body: z.object({ days: sharedDays }) },
 } as const;

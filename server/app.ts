@@ -5,12 +5,18 @@ import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAuth } from './auth/routes';
+import { registerClub } from './club/routes';
 import type { Config } from './config';
+import { registerConsensus } from './consensus/routes';
 import { type Database, openDatabase } from './db/connection';
 import { acceptJson, BODY_LIMIT_KB } from './http/body';
 import { sendError } from './http/errors';
 import { Refusal } from './http/refusal';
 import { openRoute } from './http/route';
+import { registerReview } from './review/routes';
+import { registerBookings } from './team/bookingRoutes';
+import { registerMatchday } from './team/matchdayRoutes';
+import { registerMessages } from './team/messageRoutes';
 
 declare module 'fastify' {
     interface FastifyInstance {
@@ -49,6 +55,12 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
         return { ok: true as const };
     });
     registerAuth(app);
+    registerClub(app);
+    registerMatchday(app);
+    registerBookings(app);
+    registerMessages(app);
+    registerReview(app);
+    registerConsensus(app);
 
     return app;
 }

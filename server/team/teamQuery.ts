@@ -1,0 +1,67 @@
+/**
+ * The Team routes are the busiest, so each is one prepared statement. It checks the token, the link and the club's
+ * switch, does the work and writes the reply's JSON, in a single round trip.
+ */
+import type { FastifyRequest } from 'fastify';
+
+import { CALLER, queryAsPlayer } from '../auth/player';
+import type { Member } from '../club/linkService';
+import { featureOff, noClub, sharingOff } from '../http/refusal';
+
+/** The caller and their club, for use in SQL. Both are null, and so match no row, unless every check passed. */
+export const ME = '(select user_id from allowed)';
+export const MY_CLUB = '(select club_id from allowed)';
+
+interface Checks {
+    feature?: 'bookings_on' | 'messages_on';
+    needsSharing?: boolean;
+}
+
+interface Outcome<Json> {
+    club_id: string | null;
+    feature_on: boolean;
+    sharing: boolean;
+    json: Json;
+}
+
+function teamQuery<Json>(name: string, { feature, needsSharing }: Checks, work: string, json: string) {
+    // Holding the link makes leaving or switching off wait for this write, or this write see their result.
+    const text = `
+        with member as (
+            select caller.*, link.*, ${feature ?? 'true'} as feature_on
+            from (${CALLER}) caller
+            left join lateral (
+                select club_id, sharing from club_links where user_id = caller.user_id and status = 'active'
+                ${needsSharing ? 'for share' : ''}
+            ) link on true
+            left join clubs on clubs.id = link.club_id
+        ),
+        allowed as not materialized (
+            select * from member where club_id is not null and feature_on ${needsSharing ? 'and sharing' : ''}
+        ),
+        result as (${work})
+        select member.*, (${json})::text as json from member`;
+
+    return async (request: FastifyRequest, values: unknown[]) => {
+        const { player, row } = await queryAsPlayer<Outcome<Json>>(request, { name, text }, values);
+        if (!row.club_id) throw noClub();
+        if (!row.feature_on) throw featureOff();
+        if (needsSharing && !row.sharing) throw sharingOff();
+        return { json: row.json, member: { userId: player.userId, clubId: row.club_id } satisfies Member };
+    };
+}
+
+/** A `select` whose rows are the reply. Its values start at `$2`. */
+export function teamList(name: string, checks: Checks, select: string) {
+    const run = teamQuery<string>(name, checks, select, 'array_to_json(array(select result from result))');
+    return async (request: FastifyRequest, ...values: unknown[]) => Buffer.from((await run(request, values)).json);
+}
+
+/** A write of one row, which it returns as `reply`. There is no reply if it matched nothing. */
+export function teamWrite(name: string, checks: Checks, write: string) {
+    const run = teamQuery<string | null>(name, checks, write, 'select row_to_json(result) from result');
+    return async (request: FastifyRequest, ...values: unknown[]) => {
+        const { json, member } = await run(request, values);
+        return { reply: json === null ? undefined : Buffer.from(json), member };
+    };
+}
