@@ -43,9 +43,10 @@ export function createNotificationReminders(library: NotificationLibrary): Remin
             showBadge: false,
         });
 
-    async function toPermission(status: Notifications.NotificationPermissionsStatus): Promise<ReminderPermission> {
-        const allowed = status.granted || status.ios?.status === library.IosAuthorizationStatus.PROVISIONAL;
-        if (!allowed) return status.canAskAgain ? 'undecided' : 'refused';
+    async function toPermission(answer: Notifications.NotificationPermissionsStatus): Promise<ReminderPermission> {
+        // On Android `granted` can stay true with notifications switched off, and asking again changes nothing.
+        const shows = answer.status === 'granted' || answer.ios?.status === library.IosAuthorizationStatus.PROVISIONAL;
+        if (!shows) return answer.canAskAgain && !answer.granted ? 'undecided' : 'refused';
         // Android lets the player block one channel while the app as a whole stays allowed.
         const channel = await library.getNotificationChannelAsync(CHANNEL_ID);
         return channel?.importance === library.AndroidImportance.NONE ? 'refused' : 'granted';
@@ -72,12 +73,18 @@ export function createNotificationReminders(library: NotificationLibrary): Remin
         async requestPermission() {
             // Android 13 shows no prompt until a channel exists.
             await createChannel();
-            return toPermission(await library.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }));
+            const answer = await library.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+            // Android would ask once more after a first no, but it is still a no.
+            return (await toPermission(answer)) === 'granted' ? 'granted' : 'refused';
         },
         openSettings: () => Linking.openSettings(),
         onTapped(listener) {
+            let delivered: number | undefined;
             function deliver(response: Notifications.NotificationResponse | null) {
                 if (response?.notification.request.identifier !== WIND_DOWN_ID) return;
+                // The launching tap can arrive both ways. Every night has the same id, so the date tells taps apart.
+                if (response.notification.date === delivered) return;
+                delivered = response.notification.date;
                 library.clearLastNotificationResponse();
                 listener();
             }
