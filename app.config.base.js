@@ -105,4 +105,4 @@ function createAppConfig({ root, appId }) {
     };
 }
 
-module.exports = { PAGE_COLOUR, createAppConfig };
+module.exports = { createAppConfig };
