@@ -75,6 +75,7 @@ export interface HealthReader {
 /** One way of reading for each kind. */
 export type KindReaders = { [Kind in HealthKind]: (span: Span) => Promise<HealthSamples[Kind]> };
 
+/** `missing` is a phone that cannot have the store. `outdated` is one where it needs installing or updating. */
 export type HealthProblem = 'missing' | 'outdated' | 'locked' | 'rateLimited';
 
 /** A reader's failure whose cause is known. */

@@ -1,5 +1,5 @@
-/** Removes the copies that appear when several apps record one workout. */
-import type { Span, WorkoutSample } from '../../models/health';
+/** A workout's length and rating, and removing the copies that appear when several apps record it. */
+import type { Span, ValueSample, WorkoutSample } from '../../models/health';
 import { MINUTE_MS } from '../../utils/dates';
 import { byStart, lengthOf, overlapOf } from './samples';
 
@@ -19,6 +19,14 @@ export function workoutMinutes(workout: WorkoutSample): number {
 export function storeRating({ rpe = 0 }: Pick<WorkoutSample, 'rpe'>): number | undefined {
     const rating = Math.round(rpe);
     return rating >= 1 && rating <= 10 ? rating : undefined;
+}
+
+/** For a store that keeps efforts apart from workouts: the usable one that best fits the workout's span. */
+export function effortDuring(workout: Span, efforts: readonly ValueSample[]): number | undefined {
+    return efforts
+        .filter((effort) => storeRating({ rpe: effort.value }) && overlapOf(workout, effort) >= lengthOf(effort) / 2)
+        .sort((a, b) => overlapOf(workout, a) - overlapOf(workout, b))
+        .at(-1)?.value;
 }
 
 function bestFirst(a: WorkoutSample, b: WorkoutSample): number {
