@@ -1,0 +1,48 @@
+/** Reads a question into concepts, and separates what it asks about from what it only mentions. */
+import { toClauses } from '../text/clauses';
+import { after, before, type Clause, createReader, has } from '../text/reader';
+import { QUESTION_WORDS } from './questionWords';
+import { SPORT_WORDS } from './sportWords';
+
+export type Thought = Clause<keyof typeof SPORT_WORDS | keyof typeof QUESTION_WORDS>;
+
+export const DECISION = ['activity', 'abstain'] as const;
+export const EVERYDAY = ['chore', 'topic'] as const;
+export const MAY_I = ['permit', 'licence'] as const;
+
+const read = createReader({ ...SPORT_WORDS, ...QUESTION_WORDS });
+
+/** Blanks what is mentioned but not asked about: "after a match", "log a run", "training load", "skip breakfast". */
+function foreground(clause: Thought): Thought {
+    let inBackground = false;
+    return clause.map((concept, at) => {
+        const isObject = concept === 'topic' && has([clause[at - 1]], ...MAY_I);
+        if (isObject || has([concept], 'aside', 'chore', 'general')) inBackground = true;
+        if (has([concept], ...MAY_I, 'verdict', 'fit', 'timing', 'intent', 'endure', 'joiner')) inBackground = false;
+
+        const next = clause.slice(at + 1, at + 3);
+        if (concept === 'clearance') return has(before(next, ...DECISION), ...EVERYDAY) ? 'other' : concept;
+        const isSetting = inBackground || has([next[0]], 'metric', ...EVERYDAY);
+        return isSetting && has([concept], 'comeBack', ...DECISION) ? 'other' : concept;
+    });
+}
+
+/** "How do I tape it so I can play?" holds two thoughts, and only the first is a how-to. */
+function thoughtsIn(clause: Thought): Thought[] {
+    const rest = after(clause, 'joiner');
+    return has(rest, ...MAY_I) ? [clause, ...thoughtsIn(rest)] : [clause];
+}
+
+export function readQuestion(text: string) {
+    const clauses = read(text).map(foreground);
+    return {
+        clauses,
+        /** The clauses that are shaped like a question. */
+        asked: clauses.filter(
+            (clause) => clause[0] === 'query' || has(clause, 'explain', 'timing', 'verdict', ...MAY_I),
+        ),
+        /** Each thought, up to any "why", "what" or "how". */
+        leads: clauses.flatMap(thoughtsIn).map((thought) => before(thought, 'explain')),
+        isPersonal: has(toClauses(text).flat(), 'i', 'me', 'my', 'we', 'this', 'that'),
+    };
+}
