@@ -4,6 +4,7 @@ import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
+import { registerAsk } from './ask/routes';
 import { registerAuth } from './auth/routes';
 import { registerClub } from './club/routes';
 import type { Config } from './config';
@@ -61,6 +62,7 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
     registerMessages(app);
     registerReview(app);
     registerConsensus(app);
+    registerAsk(app, config.ai);
 
     return app;
 }
