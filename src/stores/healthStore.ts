@@ -6,8 +6,9 @@ import { PlayerError } from '../models/errors';
 import { HEALTH_KINDS, HealthError, type HealthKind, type HealthReader, type HealthReport } from '../models/health';
 import { type HealthLog, healthLogSchema } from '../models/healthLog';
 import type { Session } from '../models/session';
+import { bookmarksAfterGrant } from '../rules/health/ranges';
 import type { Format } from '../services/storage/vaultService';
-import { monthOf } from '../utils/dates';
+import { dateOf, monthOf } from '../utils/dates';
 import { importHealth } from './healthImport';
 import type { Journal } from './journalStore';
 
@@ -53,6 +54,7 @@ export function createHealthStore({ reader, journal, now }: HealthParts): Health
     const reads = new Mutex();
     let nextRead: Promise<void> | undefined;
     let prompt: Promise<void> | undefined;
+    let justAnswered = false;
 
     function amend({ id, date }: Session, change: Partial<Session>): Promise<void> {
         return journal.sessions.getState().update(monthOf(date), (rows) => {
@@ -73,7 +75,12 @@ export function createHealthStore({ reader, journal, now }: HealthParts): Health
             const refused = HEALTH_KINDS.filter((kind) => !readable.includes(kind));
             if (readable.length === 0) return { status: 'refused', refused, found: [] };
 
-            const first = isFirstRead(value, readable);
+            if (justAnswered) {
+                const bookmarks = bookmarksAfterGrant(value.bookmarks, dateOf(now()));
+                await log.getState().update((latest) => ({ ...latest, bookmarks }));
+                justAnswered = false;
+            }
+            const first = isFirstRead(log.getState().value, readable);
             const onProgress = (progress: number) => first && set({ progress });
             onProgress(0);
             const { found, errors } = await importHealth({ reader, journal, log, readable, now: now(), onProgress });
@@ -87,6 +94,7 @@ export function createHealthStore({ reader, journal, now }: HealthParts): Health
             await log.getState().update((value) => (value.connected ? value : { ...value, connected: true }));
             try {
                 await reader.requestAccess();
+                justAnswered = true;
             } catch (cause) {
                 // The read below meets a known cause again, and reports it with what to do.
                 if (cause instanceof HealthError) return;

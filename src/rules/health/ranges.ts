@@ -1,6 +1,6 @@
 /** Which days to read from the health store, in what order, and over which instants. */
 import type { HealthKind, Span } from '../../models/health';
-import type { Bookmark, DayRange } from '../../models/healthLog';
+import type { Bookmark, DayRange, HealthLog } from '../../models/healthLog';
 import type { LocalDate } from '../../models/time';
 import { datesEnding, daysBetween, instantOf, shiftDate } from '../../utils/dates';
 
@@ -48,6 +48,15 @@ export function batchesToRead(bookmark: Bookmark | undefined, today: LocalDate):
 export function bookmarkAfterNothing(bookmark: Bookmark | undefined, today: LocalDate): Bookmark {
     const since = firstReadStart(today);
     return bookmark && bookmark.since >= since ? bookmark : { since, owed: [] };
+}
+
+/** A new grant may reach further back, so 13 weeks are due again, along with anything older that still was. */
+export function bookmarksAfterGrant(bookmarks: HealthLog['bookmarks'], today: LocalDate): HealthLog['bookmarks'] {
+    return Object.fromEntries(
+        Object.entries(bookmarks)
+            .map(([kind, { since, owed }]) => [kind, { since: owed.at(-1)?.first ?? since, owed: [] }] as const)
+            .filter(([, { since }]) => since < firstReadStart(today)),
+    );
 }
 
 export function withMargins(kind: HealthKind, { first, last }: DayRange): DayRange {

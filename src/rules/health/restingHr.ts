@@ -2,12 +2,12 @@
 import { isValidReading } from '../../data/readings';
 import type { ValueSample } from '../../models/health';
 import type { HealthDay } from '../../models/healthDay';
-import { groupBy, wallDate, wallTime } from './samples';
+import { groupBy, middleOf, wallDate, wallTime } from './samples';
 
 /** A watch revises its figure through the day, so the latest stands and none are averaged. */
 function latestByDate(samples: ValueSample[]) {
     // A sample can span its whole day and spill over either midnight, so its middle dates it.
-    const dateOfSample = (sample: ValueSample) => wallDate(wallTime((sample.start + sample.end) / 2, sample));
+    const dateOfSample = (sample: ValueSample) => wallDate(wallTime(middleOf(sample), sample));
     return new Map(samples.sort((a, b) => a.end - b.end).map((sample) => [dateOfSample(sample), sample.value]));
 }
 

@@ -7,6 +7,7 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const byStart = (a: Span, b: Span) => a.start - b.start;
 export const lengthOf = (span: Span) => span.end - span.start;
+export const middleOf = (span: Span) => (span.start + span.end) / 2;
 
 /** Negative when they are apart. */
 export const overlapOf = (a: Span, b: Span) => Math.min(a.end, b.end) - Math.max(a.start, b.start);

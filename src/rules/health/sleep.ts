@@ -3,7 +3,7 @@ import { isValidReading } from '../../data/readings';
 import type { SleepSample, SleepStage, Span } from '../../models/health';
 import type { ClockTime, LocalDate } from '../../models/time';
 import { byDate, clockOf, MINUTE_MS } from '../../utils/dates';
-import { byStart, groupBy, lengthOf, wallDate, wallTime } from './samples';
+import { byStart, groupBy, lengthOf, middleOf, wallDate, wallTime } from './samples';
 
 const ASLEEP: readonly SleepStage[] = ['asleep', 'light', 'deep', 'rem'];
 const AWAKE: readonly SleepStage[] = ['awake', 'awakeInBed', 'outOfBed'];
@@ -35,7 +35,7 @@ function join(pieces: readonly Piece[], gap: number) {
     return runs;
 }
 
-/** Pairs each piece with the others that overlap it, in one pass. Both lists come from `join`. */
+/** Pairs each piece with the others that overlap it, in one pass. Both are in order, and no two others overlap. */
 function withOverlaps(pieces: readonly Piece[], others: readonly Piece[]) {
     let from = 0;
     return pieces.map((piece) => {
@@ -53,17 +53,17 @@ function cutOut(piece: Piece, holes: readonly Span[]): Piece[] {
 }
 
 function sleepsOfOneSource(samples: readonly SleepSample[]): Night[] {
-    function timeIn(stages: readonly SleepStage[]) {
-        const pieces = samples.filter((sample) => stages.includes(sample.stage) && lengthOf(sample) > 0);
-        return join(pieces, 0);
-    }
+    const marked = (stages: readonly SleepStage[]) =>
+        samples.filter((sample) => stages.includes(sample.stage) && lengthOf(sample) > 0);
 
-    const staged = timeIn(ASLEEP);
-    const unstaged = withOverlaps(timeIn(['session']), staged)
+    // A stage belongs to the session that holds its middle, so a neighbour's stages do not count as its own.
+    const staged = marked(ASLEEP);
+    const middles = staged.map(middleOf).map((middle) => ({ start: middle, end: middle }));
+    const unstaged = withOverlaps(marked(['session']).sort(byStart), middles.sort(byStart))
         .filter(({ overlaps }) => overlaps.length === 0)
         .map(({ piece }) => piece);
-    const asleep = withOverlaps(join([...staged, ...unstaged], 0), timeIn(AWAKE)).flatMap(({ piece, overlaps }) =>
-        cutOut(piece, overlaps),
+    const asleep = withOverlaps(join([...staged, ...unstaged], 0), join(marked(AWAKE), 0)).flatMap(
+        ({ piece, overlaps }) => cutOut(piece, overlaps),
     );
 
     return join(asleep, LONGEST_GAP_MS).map((sleep) => {
