@@ -1,0 +1,71 @@
+import * as fc from 'fast-check';
+
+import { datesEnding, shiftDate } from '../../../utils/dates';
+import { batchesToRead, datesIn, spanToRead } from '../ranges';
+import { pickRestingHr } from '../restingHr';
+import { nightsFrom } from '../sleep';
+import { inOriginalZones, zonesAfterRead } from '../zones';
+import { at, restingHr, sleep } from './builders';
+
+const today = '2026-11-10';
+const datesOf = (batches) => [...batches].reverse().flatMap(datesIn);
+
+describe('what to read', () => {
+    it('starts with 13 weeks, the newest five first', () => {
+        const batches = batchesToRead(undefined, today);
+        expect(batches[0]).toEqual({ first: '2026-10-07', last: today });
+        expect(datesOf(batches)).toEqual(datesEnding(today, 91));
+    });
+
+    it('then covers each day since the last good read once, and never under a week', () => {
+        const property = fc.property(fc.integer({ min: -30, max: 400 }), (daysAgo) => {
+            const batches = batchesToRead({ since: shiftDate(today, -daysAgo), owed: [] }, today);
+            expect(datesOf(batches)).toEqual(datesEnding(today, Math.max(7, daysAgo + 1)));
+        });
+        fc.assert(property, { seed: 1, numRuns: 50 });
+    });
+
+    it('begins at midnight, so that the oldest total is for a whole day', () => {
+        const span = spanToRead('steps', { first: '2026-11-09', last: today }, at('10 15:00'));
+        expect(span).toEqual({ start: at('09 00:00'), end: at('10 15:00') });
+    });
+
+    it('never asks for no time at all on the stroke of midnight', () => {
+        const midnight = at('10 00:00');
+        const span = spanToRead('steps', { first: '2026-11-09', last: today }, midnight);
+        expect(span).toEqual({ start: at('09 00:00'), end: midnight });
+        expect(spanToRead('steps', { first: today, last: today }, midnight)).toBeUndefined();
+    });
+
+    it('reads all 25 hours of the day when the clocks go back', () => {
+        const span = spanToRead('steps', { first: '2026-10-25', last: '2026-10-25' }, at('10 00:00'));
+        expect(span).toEqual({ start: at('10-24 23:00'), end: at('10-26 00:00') });
+    });
+});
+
+describe('after a flight from Tokyo to London', () => {
+    const tokyo = { until: at('09 23:00'), offsetMinutes: 540 };
+
+    it.each([[[tokyo]], [zonesAfterRead([tokyo], at('10 20:00'))]])(
+        'keeps the dates that were stored there',
+        (zones) => {
+            const samples = inOriginalZones(
+                {
+                    sleep: [sleep('09 14:00', '09 22:00'), sleep('10 23:00', '11 07:00')],
+                    restingHr: [restingHr('09 15:00', '09 15:00', 52)],
+                },
+                zones,
+            );
+            expect(nightsFrom(samples.sleep)).toMatchObject([
+                { date: '2026-11-10', wakeTime: '07:00' },
+                { date: '2026-11-11', wakeTime: '07:00' },
+            ]);
+            expect(pickRestingHr(samples.restingHr)).toEqual([{ date: '2026-11-10', restingHr: 52 }]);
+        },
+    );
+
+    it('does not mistake a clock change for one', () => {
+        const summer = { until: at('10-24 12:00'), offsetMinutes: 60 };
+        expect(zonesAfterRead([summer], at('10-26 12:00'))).toEqual([{ until: at('10-26 12:00'), offsetMinutes: 0 }]);
+    });
+});
