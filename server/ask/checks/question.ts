@@ -1,6 +1,6 @@
 /** Reads a question into concepts, and separates what it asks about from what it only mentions. */
 import { toClauses } from '../text/clauses';
-import { after, before, type Clause, createReader, has } from '../text/reader';
+import { before, type Clause, createReader, has } from '../text/reader';
 import { QUESTION_WORDS } from './questionWords';
 import { SPORT_WORDS } from './sportWords';
 
@@ -29,8 +29,8 @@ function foreground(clause: Thought): Thought {
 
 /** "How do I tape it so I can play?" holds two thoughts, and only the first is a how-to. */
 function thoughtsIn(clause: Thought): Thought[] {
-    const rest = after(clause, 'joiner');
-    return has(rest, ...MAY_I) ? [clause, ...thoughtsIn(rest)] : [clause];
+    const startsRequest = (at: number) => clause[at] === 'joiner' && has(clause.slice(at, at + 6), ...MAY_I);
+    return [clause, ...[...clause.keys()].filter(startsRequest).map((at) => clause.slice(at + 1))];
 }
 
 export function readQuestion(text: string) {

@@ -43,12 +43,15 @@ export function createReader<Concept extends string>(lexicon: Record<Concept, st
     const longest = phraseWords.reduce((most, words) => Math.max(most, words.length), 1);
     const correct = createSpeller(new Set([...phraseWords.flat(), ...FILLER]));
 
+    const conceptOf = (phrase: string) =>
+        phrases.get(phrase) ?? phrases.get(phrase.replace(/(?<=...)s$/, '')) ?? 'other';
+
     function toConcepts(words: string[]): Clause<Concept> {
         const clause: Clause<Concept> = [];
         for (let at = 0; at < words.length;) {
             const phrase = words.slice(at, at + longest);
             while (phrase.length > 1 && !phrases.has(phrase.join(' '))) phrase.pop();
-            clause.push(phrases.get(phrase.join(' ')) ?? 'other');
+            clause.push(conceptOf(phrase.join(' ')));
             at += phrase.length;
         }
         return clause;

@@ -37,6 +37,8 @@ export function createSpeller(vocabulary: Set<string>): (word: string) => string
         const allowed = typed.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2;
         const [nearest] = candidates
             .filter((word) => word[0] === typed[0] || (word[0] === typed[1] && word[1] === typed[0]))
+            // Each letter that the word lacks is a slip, which rules most words out cheaply.
+            .filter((word) => [...typed].filter((letter) => !word.includes(letter)).length <= allowed)
             .map((word) => ({ word, cost: slips(typed, word) }))
             .filter(({ cost }) => cost <= allowed)
             .sort((a, b) => a.cost - b.cost);

@@ -35,6 +35,7 @@ test.each([
 
 test.each([
     'Why is my chest sore after bench press?',
+    'Is it fine to numb the toe?',
     'My chest strap is too tight',
     'My legs feel heavy and my heart rate is up',
     'My chest is fine and my calf is tight',
