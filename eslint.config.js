@@ -47,6 +47,8 @@ module.exports = defineConfig([
             '@typescript-eslint/consistent-type-imports': 'error',
         },
     },
+    // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
+    { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
     {
         files: ['src/**', 'contract/**'],
         rules: { 'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes has no toSorted.' }] },

@@ -9,7 +9,8 @@ export const NOTE_LIMIT = 280;
 export const PAIN_TYPES = ['sharp', 'dull', 'ache'] as const;
 export type PainType = (typeof PAIN_TYPES)[number];
 
-export type BodyView = 'front' | 'back';
+export const BODY_VIEWS = ['front', 'back'] as const;
+export type BodyView = (typeof BODY_VIEWS)[number];
 
 /** One region on one day. "Still sore" adds a mark for the new day. */
 export const bodyMarkSchema = z.object({

@@ -19,8 +19,18 @@ export interface Sample extends Span {
 }
 
 /** `session` is the span that holds a sleep's stages, if it has any. */
-export type SleepStage =
-    'session' | 'inBed' | 'asleep' | 'light' | 'deep' | 'rem' | 'awake' | 'awakeInBed' | 'outOfBed';
+export const SLEEP_STAGES = [
+    'session',
+    'inBed',
+    'asleep',
+    'light',
+    'deep',
+    'rem',
+    'awake',
+    'awakeInBed',
+    'outOfBed',
+] as const;
+export type SleepStage = (typeof SLEEP_STAGES)[number];
 
 export interface SleepSample extends Sample {
     stage: SleepStage;

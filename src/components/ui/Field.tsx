@@ -1,0 +1,61 @@
+/** A form's text field, with its label above and its hint or error below. */
+import { use } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+
+import { colours, GUTTER, radius, space } from '../../theme/tokens';
+import Problem from './Problem';
+import { SheetInputContext } from './sheetInput';
+import Text from './Text';
+
+interface Props<Values extends FieldValues, Parsed> extends Omit<TextInputProps, 'label' | 'theme'> {
+    control: Control<Values, unknown, Parsed>;
+    name: FieldPath<Values>;
+    label: string;
+    hint?: string;
+    /** Shows a count as the text nears this many characters. Longer text is kept, and the form refuses it. */
+    limit?: number;
+}
+
+export default function Field<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
+    const { control, name, label, hint, limit = Infinity, ...input } = props;
+    const {
+        field: { ref, value, onChange, onBlur },
+        fieldState: { error },
+    } = useController({ control, name });
+    const render = use(SheetInputContext);
+    const { length } = [...String(value)];
+    const note = length > 0.7 * limit ? `${length} of ${limit} characters` : hint;
+
+    return (
+        <View style={styles.field}>
+            <Text variant="control" aria-hidden>
+                {label}
+            </Text>
+            <TextInput
+                ref={ref}
+                mode="outlined"
+                aria-label={label}
+                keyboardAppearance="dark"
+                value={value}
+                onChangeText={onChange}
+                onBlur={onBlur}
+                error={error !== undefined}
+                outlineStyle={styles.outline}
+                style={styles.input}
+                contentStyle={input.multiline && styles.lines}
+                render={render}
+                {...input}
+            />
+            {error ? <Problem message={error.message} /> : note !== undefined && <Text variant="caption">{note}</Text>}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    field: { gap: space.xs },
+    outline: { borderRadius: radius.md },
+    input: { backgroundColor: colours.card },
+    lines: { minHeight: 72, maxHeight: 160, paddingTop: GUTTER, paddingBottom: GUTTER },
+});

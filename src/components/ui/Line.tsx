@@ -1,0 +1,44 @@
+/** An icon in a well, a title over a detail, and whatever goes at the end. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../../models/icon';
+import { colours, GUTTER, radius, space, type Tone } from '../../theme/tokens';
+import Icon from './Icon';
+import Text from './Text';
+
+export interface LineProps {
+    icon?: IconName;
+    /** The icon's colour. */
+    tone?: Tone;
+    title: string;
+    detail?: string;
+    end?: ReactNode;
+}
+
+export default function Line({ icon, tone = 'text', title, detail, end }: LineProps) {
+    return (
+        <View style={styles.line}>
+            {icon && (
+                <View style={styles.well}>
+                    <Icon name={icon} size={20} tone={tone} />
+                </View>
+            )}
+            <View style={styles.content}>
+                <View style={styles.words}>
+                    <Text variant="strong">{title}</Text>
+                    {detail ? <Text variant="detail">{detail}</Text> : null}
+                </View>
+                {end && <View style={styles.end}>{end}</View>}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
+    well: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colours.control },
+    content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+    end: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+});

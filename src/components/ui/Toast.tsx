@@ -1,0 +1,42 @@
+/** A passing message, with Undo where the change can be taken back. */
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { colours, radius, space } from '../../theme/tokens';
+import Button from './Button';
+import IconButton from './IconButton';
+import Text from './Text';
+
+interface Props {
+    text: string;
+    failure?: boolean;
+    onUndo?(): void;
+    onDismiss(): void;
+}
+
+export default function Toast({ text, failure, onUndo, onDismiss }: Props) {
+    useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+    return (
+        <View role={failure ? 'alert' : 'status'} style={[styles.toast, failure && styles.failure]}>
+            <Text variant="control" tone="page" style={styles.text}>
+                {text}
+            </Text>
+            {onUndo && <Button kind="text" tone="page" icon="undo" label="Undo" onPress={onUndo} />}
+            <IconButton icon="close" label="Dismiss" tone="page" onPress={onDismiss} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    toast: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        paddingLeft: space.md,
+        borderRadius: radius.md,
+        backgroundColor: colours.text,
+    },
+    failure: { backgroundColor: colours.amber },
+    text: { flexGrow: 1, flexBasis: '50%', paddingVertical: space.sm },
+});

@@ -1,0 +1,30 @@
+/** The app's screens and what each is opened with. */
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { RegionId } from '../../contract/regions';
+import type { Session } from './session';
+import type { LocalDate } from './time';
+
+export type TabRoutes = {
+    Home: undefined;
+    Staff: undefined;
+    Training: undefined;
+    Team: undefined;
+    More: undefined;
+};
+
+export type RootRoutes = {
+    StartFailed: undefined;
+    SignIn: undefined;
+
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    BodyMap: undefined;
+    Pain: { region: RegionId } | undefined;
+    LogNight: { date: LocalDate };
+    Session: { session: Session } | undefined;
+
+    Recovery: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -1,0 +1,53 @@
+/** Dates, times and numbers as the phone's locale writes them. */
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { ClockTime, LocalDate } from '../models/time';
+import { clockOf, dateOf, daysBetween } from './dates';
+
+const locale = getLocales()[0].languageTag;
+const { uses24hourClock } = getCalendars()[0];
+
+// A formatter keeps the zone that it was made in, so each is given wall-clock values as UTC and survives travel.
+function formatter(options: Intl.DateTimeFormatOptions) {
+    let format: Intl.DateTimeFormat | undefined;
+    return (date: LocalDate, time: ClockTime = '00:00') => {
+        format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+        return format.format(new Date(`${date}T${time}:00Z`));
+    };
+}
+
+type DateFormat = (date: LocalDate) => string;
+
+export const longDate: DateFormat = formatter({ weekday: 'long', day: 'numeric', month: 'short' });
+export const shortDate: DateFormat = formatter({ weekday: 'short', day: 'numeric', month: 'short' });
+export const dayAndMonth: DateFormat = formatter({ day: 'numeric', month: 'short' });
+export const weekdayLetter: DateFormat = formatter({ weekday: 'narrow' });
+const dateWithYear: DateFormat = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
+
+const timeFormat = formatter(
+    uses24hourClock === false
+        ? { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
+        : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+);
+
+export function clockText(time: ClockTime): string {
+    return timeFormat('2000-01-01', time);
+}
+
+/** "Today", "Yesterday", "Tomorrow", or the date. */
+export function dayText(date: LocalDate, today: LocalDate): string {
+    const days = daysBetween(today, date);
+    return (
+        ['Yesterday', 'Today', 'Tomorrow'][days + 1] ?? (Math.abs(days) > 300 ? dateWithYear(date) : shortDate(date))
+    );
+}
+
+/** An instant where the phone is now: "Tomorrow, 15:00". */
+export function instantText(instant: string | number, today: LocalDate): string {
+    const at = new Date(instant);
+    return `${dayText(dateOf(at), today)}, ${clockText(clockOf(at.getHours() * 60 + at.getMinutes()))}`;
+}
+
+export function numberText(value: number): string {
+    return value.toLocaleString(locale);
+}
