@@ -6,6 +6,8 @@ const ARM: BodyPart[] = ['shoulder', 'rearShoulder', 'upperArm', 'triceps', 'for
 const LEG: BodyPart[] = [...CLOT_PARTS, 'groin', 'glute', 'knee', 'shin', 'ankle', 'achilles'];
 const LEADING_PARTS: BodyPart[] = ['head', 'neck', 'chest', 'abdomen'];
 
+export const PAIN_ADVICE = 'This is not medical advice, see a professional.';
+
 const CLOT_SIGN = 'One leg swollen, warm or red';
 
 const SIGNS: { parts?: BodyPart[]; signs: string[] }[] = [

@@ -9,20 +9,24 @@ import { capitalise, listOf } from '../utils/words';
 import { PAIN_CAP, pointsOf } from './readiness';
 import { isScored, isShortSleep, READINGS_FOR_USUAL } from './signals';
 
+const USUAL_FROM = 45;
 const GOOD_DATA_SCORE = 70;
 
 export function regionsFeeling(marks: readonly BodyMark[], feel: Feel): string[] {
     return marks.filter((mark) => mark.feel === feel).map(({ region }) => REGIONS[region].name);
 }
 
-/** `low` is false for an ordinary day, which must not look like a fail. */
-export function headlineOf({ signals }: Assessment, readiness: Readiness): { words: string; low: boolean } {
-    const low = readiness.score < 45;
-    if (pointsOf(readiness, 'painCap') < 0) return { words: 'Held down by pain', low };
-    if (!Object.values(signals).some(isScored)) return { words: 'Early estimate', low };
-    if (readiness.score >= 65) return { words: 'Above your usual', low };
-    if (!low) return { words: 'Usual for you', low };
-    return { words: readiness.score >= 30 ? 'Below your usual' : 'Well below your usual', low };
+/** An ordinary day scores 50 to 55, and must not look like a fail. */
+export function scoreTone(readiness: Readiness | undefined): 'accent' | 'amber' {
+    return readiness && readiness.score < USUAL_FROM ? 'amber' : 'accent';
+}
+
+export function headlineOf({ signals }: Assessment, readiness: Readiness): string {
+    if (pointsOf(readiness, 'painCap') < 0) return 'Held down by pain';
+    if (!Object.values(signals).some(isScored)) return 'Early estimate';
+    if (readiness.score >= 65) return 'Above your usual';
+    if (readiness.score >= USUAL_FROM) return 'Usual for you';
+    return readiness.score >= 30 ? 'Below your usual' : 'Well below your usual';
 }
 
 function thinDataReason({ signals }: Assessment): string | undefined {

@@ -1,7 +1,7 @@
 /** One player's data on this phone, opened with only what today needs. */
 import type { KeyValueStore } from '../models/storage';
 import type { LocalDate } from '../models/time';
-import { BODY, DAYS, OLD_MARKS, PROFILE, READINESS, SESSIONS } from '../services/storage/formats';
+import { BODY, DAYS, OLD_MARKS, PROFILE, READINESS, SESSIONS, STAFF_DONE } from '../services/storage/formats';
 import { createVault } from '../services/storage/vaultService';
 import { shiftDate } from '../utils/dates';
 import { createMonthlyStore } from './monthlyStore';
@@ -38,6 +38,7 @@ export async function openJournal(storage: KeyValueStore, userId: string, today:
         await Promise.all([
             profile.getState().load(),
             body.getState().load(),
+            shelf.open(STAFF_DONE).getState().load(),
             days.getState().loadSince(since),
             loadSessionsSince(since),
             readiness.getState().loadSince(shiftDate(date, -7)),

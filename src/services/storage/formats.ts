@@ -20,6 +20,9 @@ function rows<Row>(name: string, row: z.ZodType<Row>): Format<Row[]> {
     return { name, schema: z.array(row), empty: [] };
 }
 
+/** The ids of the staff items that are done. The items themselves are worked out from the data. */
+export const STAFF_DONE = rows('staffDone', z.string());
+
 // These are kept a month to a value, as `<name>/YYYY-MM`.
 export const DAYS = rows('days', storedDaySchema);
 export const SESSIONS = rows('sessions', sessionSchema);

@@ -1,0 +1,34 @@
+/** Runs what a tap asks for: a second tap is ignored until the first has finished, and a failure reaches the screen. */
+import { useRef, useState } from 'react';
+
+import { errorText } from '../models/errors';
+import { useToast } from './useToast';
+
+/** A failure shows as a toast, unless `inline` says that the caller shows `problem` itself. */
+export function useAction<Args extends unknown[]>(
+    action: (...args: Args) => Promise<unknown>,
+    { inline = false } = {},
+) {
+    const toast = useToast();
+    const running = useRef(false);
+    const [busy, setBusy] = useState(false);
+    const [problem, setProblem] = useState<string>();
+
+    async function run(...args: Args): Promise<void> {
+        if (running.current) return;
+        running.current = true;
+        setBusy(true);
+        setProblem(undefined);
+        try {
+            await action(...args);
+        } catch (error) {
+            if (inline) setProblem(errorText(error));
+            else toast({ text: errorText(error), failure: true });
+        } finally {
+            running.current = false;
+            setBusy(false);
+        }
+    }
+
+    return { run, busy, problem };
+}

@@ -1,0 +1,45 @@
+/** The form that logs, corrects or deletes one night. */
+import { useStore } from 'zustand';
+
+import type { NightReadings } from '../models/healthDay';
+import type { LocalDate } from '../models/time';
+import { nightForm } from '../rules/forms';
+import { withTyped } from '../rules/signals';
+import { saveTypedNight } from '../stores/logActions';
+import { useCheckedForm } from './useCheckedForm';
+import { usePlayer } from './usePlayer';
+import { useToast } from './useToast';
+
+export function useNightForm(date: LocalDate) {
+    const { journal } = usePlayer();
+    const toast = useToast();
+    const stored = useStore(journal.days, ({ rows }) => rows.find((day) => day.date === date));
+    const { sleepMinutes = 0, restingHr, hrvMs } = withTyped(stored ?? { date });
+    const text = (value: number | undefined) => (value ? String(value) : '');
+
+    function save(readings: NightReadings) {
+        // A reading left as the device gave it stays the device's, and so keeps its usual.
+        const changed = Object.entries(readings).filter(
+            ([field, value]) => value !== undefined && value !== stored?.[field as keyof NightReadings],
+        );
+        return saveTypedNight(journal, date, changed.length > 0 ? Object.fromEntries(changed) : undefined);
+    }
+
+    async function remove() {
+        await saveTypedNight(journal, date, undefined);
+        toast({ text: 'Your entry is deleted', undo: () => saveTypedNight(journal, date, stored?.typed) });
+    }
+
+    const filled = {
+        hours: text(Math.floor(sleepMinutes / 60)),
+        minutes: text(sleepMinutes % 60),
+        restingHr: text(restingHr),
+        hrvMs: text(hrvMs),
+    };
+    return {
+        form: useCheckedForm(nightForm, filled, save),
+        hasTyped: stored?.typed !== undefined,
+        hasRead: (stored?.sleepMinutes ?? stored?.restingHr ?? stored?.hrvMs) !== undefined,
+        remove,
+    };
+}
