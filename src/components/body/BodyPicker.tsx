@@ -1,0 +1,53 @@
+/** A figure that can be tapped. One handler covers it all, so a tap near a small region still picks that region. */
+import { useRef } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import type { RegionId } from '../../../contract/regions';
+import type { BodyView } from '../../models/body';
+import { regionAt } from '../../rules/regionAt';
+import { space } from '../../theme/tokens';
+import Text from '../ui/Text';
+import BodyFigure, { type FigureProps } from './BodyFigure';
+
+interface Props extends FigureProps {
+    view: BodyView;
+    disabled?: boolean;
+    onPick(region: RegionId): void;
+}
+
+export default function BodyPicker({ view, disabled, onPick, ...figure }: Props) {
+    const frame = useRef<View>(null);
+    const sides = figure.small ? ['Left', 'Right'] : ['Your left', 'Your right'];
+
+    function pick({ nativeEvent: { locationX: x, locationY: y } }: GestureResponderEvent) {
+        const region = frame.current && regionAt(figure.drawing, frame.current.getBoundingClientRect(), { x, y });
+        if (region) onPick(region);
+    }
+
+    return (
+        <View
+            ref={frame}
+            accessible
+            role="img"
+            aria-label={`Your body from the ${view}. The list has every region.`}
+            aria-disabled={disabled}
+            onStartShouldSetResponder={() => !disabled}
+            onResponderRelease={pick}
+            style={styles.frame}
+        >
+            <BodyFigure {...figure} />
+            <View style={styles.sides}>
+                {(view === 'back' ? sides : sides.reverse()).map((side) => (
+                    <Text key={side} variant="caption">
+                        {side}
+                    </Text>
+                ))}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    frame: { flex: 1, cursor: 'pointer' },
+    sides: { flexDirection: 'row', justifyContent: 'space-between', padding: space.sm, pointerEvents: 'none' },
+});

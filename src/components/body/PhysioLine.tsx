@@ -1,0 +1,6 @@
+/** The advice that goes with strong pain or a spot that keeps being flagged. */
+import Row from '../ui/Row';
+
+export default function PhysioLine() {
+    return <Row icon="medical-bag" tone="medical" title="This is worth showing a physio" />;
+}

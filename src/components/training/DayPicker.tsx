@@ -1,0 +1,41 @@
+/** Today or yesterday in one tap, or any earlier day from a calendar. */
+import { useState } from 'react';
+
+import type { LocalDate } from '../../models/time';
+import { shiftDate } from '../../utils/dates';
+import { dayText } from '../../utils/format';
+import Pills from '../ui/Pills';
+import CalendarSheet from './CalendarSheet';
+
+interface Props {
+    today: LocalDate;
+    value: LocalDate;
+    onChange(date: LocalDate): void;
+}
+
+export default function DayPicker({ today, value, onChange }: Props) {
+    const [picking, setPicking] = useState(false);
+    const recent = [today, shiftDate(today, -1)];
+    const earlier = !recent.includes(value);
+    const options = [
+        ...recent.map((date) => ({ value: date, label: dayText(date, today) })),
+        { value: 'earlier', label: earlier ? dayText(value, today) : 'Earlier…' },
+    ];
+
+    function pick(date: LocalDate) {
+        onChange(date);
+        setPicking(false);
+    }
+
+    return (
+        <>
+            <Pills
+                label="Date"
+                options={options}
+                value={earlier ? 'earlier' : value}
+                onChange={(choice) => (choice === 'earlier' ? setPicking(true) : onChange(choice))}
+            />
+            {picking && <CalendarSheet value={value} latest={today} onPick={pick} onClose={() => setPicking(false)} />}
+        </>
+    );
+}

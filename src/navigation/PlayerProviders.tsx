@@ -1,0 +1,22 @@
+/** What surrounds a signed-in player's screens: their server cache, and the work that goes on behind them. */
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactNode } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { useHousekeeping } from '../hooks/useHousekeeping';
+import { useServerCache } from '../hooks/useServerCache';
+
+/** A component of its own, so that its state never redraws a screen. */
+function BackgroundWork() {
+    useHousekeeping();
+    return null;
+}
+
+export default function PlayerProviders({ children }: { children: ReactNode }) {
+    return (
+        <PersistQueryClientProvider {...useServerCache()}>
+            <Portal.Host>{children}</Portal.Host>
+            <BackgroundWork />
+        </PersistQueryClientProvider>
+    );
+}

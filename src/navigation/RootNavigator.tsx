@@ -1,0 +1,43 @@
+/** Chooses between the signed-in player's screens and the ones that come before or after an account. */
+import { NavigationContainer } from '@react-navigation/native';
+
+import { useAccount } from '../hooks/useApp';
+import { useRunningClock } from '../hooks/useClock';
+import { PlayerContext } from '../hooks/usePlayer';
+import SignInScreen from '../screens/SignInScreen';
+import StartFailedScreen from '../screens/StartFailedScreen';
+import { navigationTheme } from '../theme/libraryThemes';
+import PlayerNavigator from './PlayerNavigator';
+import PlayerProviders from './PlayerProviders';
+import { Stack, stackProps } from './stack';
+import ToastProvider from './ToastProvider';
+
+export default function RootNavigator({ onReady }: { onReady?(): void }) {
+    const { stage } = useAccount();
+    useRunningClock();
+    if (stage.name === 'starting') return null;
+
+    return (
+        <ToastProvider>
+            <NavigationContainer
+                key={stage.name}
+                theme={navigationTheme}
+                documentTitle={{ enabled: false }}
+                onReady={onReady}
+            >
+                {stage.name === 'signedIn' ? (
+                    <PlayerContext value={stage.player}>
+                        <PlayerProviders>
+                            <PlayerNavigator />
+                        </PlayerProviders>
+                    </PlayerContext>
+                ) : (
+                    <Stack.Navigator {...stackProps}>
+                        {stage.name === 'failed' && <Stack.Screen name="StartFailed" component={StartFailedScreen} />}
+                        <Stack.Screen name="SignIn" component={SignInScreen} />
+                    </Stack.Navigator>
+                )}
+            </NavigationContainer>
+        </ToastProvider>
+    );
+}

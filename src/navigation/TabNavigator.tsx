@@ -1,0 +1,20 @@
+/** The five tabs. */
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { useReminderTaps } from '../hooks/useWindDown';
+import type { ScreenProps, TabRoutes } from '../models/routes';
+import HomeScreen from '../screens/HomeScreen';
+import { stackProps } from './stack';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
+    useReminderTaps(() => navigation.navigate('Recovery'));
+
+    return (
+        <Tabs.Navigator {...stackProps} tabBar={(props) => <TabBar {...props} />}>
+            <Tabs.Screen name="Home" component={HomeScreen} />
+        </Tabs.Navigator>
+    );
+}

@@ -1,0 +1,36 @@
+/** Today at a glance. Each section reads its own data and shows itself only when it applies. */
+import { Children, type ReactNode } from 'react';
+
+import Boundary from '../components/ui/Boundary';
+import Screen from '../components/ui/Screen';
+import { useToday } from '../hooks/useClock';
+import { usePlayer } from '../hooks/usePlayer';
+import { longDate } from '../utils/format';
+import BodySection from './home/BodySection';
+import Disagreement from './home/Disagreement';
+import ScoreSection from './home/ScoreSection';
+import StaffSummary from './home/StaffSummary';
+import StillOpenCards from './home/StillOpenCards';
+import StorageNotices from './home/StorageNotices';
+import WakeTimeCard from './home/WakeTimeCard';
+
+function EachGuarded({ children }: { children: ReactNode }) {
+    return Children.map(children, (section) => <Boundary>{section}</Boundary>);
+}
+
+export default function HomeScreen() {
+    const { health } = usePlayer();
+    return (
+        <Screen title={longDate(useToday())} onRefresh={() => health.getState().refresh()}>
+            <EachGuarded>
+                <StorageNotices />
+                <ScoreSection />
+                <StillOpenCards />
+                <Disagreement />
+                <BodySection />
+                <StaffSummary />
+                <WakeTimeCard />
+            </EachGuarded>
+        </Screen>
+    );
+}

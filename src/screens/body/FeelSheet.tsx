@@ -1,0 +1,68 @@
+/** How one region feels. A tap on Loose, Stiff or Sore saves it. */
+import { StyleSheet, View } from 'react-native';
+
+import type { RegionId } from '../../../contract/regions';
+import Button from '../../components/ui/Button';
+import Text from '../../components/ui/Text';
+import Tile from '../../components/ui/Tile';
+import { useToday } from '../../hooks/useClock';
+import { useMarkActions } from '../../hooks/useMarks';
+import type { BodyMark } from '../../models/body';
+import { space } from '../../theme/tokens';
+import { capitalise } from '../../utils/words';
+import MarkSheet from './MarkSheet';
+import { feelText, markedWhen } from './markWords';
+
+interface Props {
+    region: RegionId;
+    mark: BodyMark | undefined;
+    pain: BodyMark | undefined;
+    recovering: boolean;
+    onPain(): void;
+    onClose(): void;
+}
+
+export default function FeelSheet({ region, mark, pain, recovering, onPain, onClose }: Props) {
+    const today = useToday();
+    const actions = useMarkActions();
+    const question = `${recovering ? 'Still recovering from a hard session. ' : ''}How does it feel?`;
+
+    return (
+        <MarkSheet
+            region={region}
+            mark={mark}
+            onClose={onClose}
+            above={({ disabled, finish }) => (
+                <>
+                    <Text variant="detail">{mark ? markedWhen(mark, today) : question}</Text>
+                    <View role="radiogroup" aria-label="How it feels" style={styles.feels}>
+                        {(['loose', 'stiff', 'sore'] as const).map((feel) => (
+                            <Tile
+                                key={feel}
+                                label={capitalise(feel)}
+                                chosen={feel === mark?.feel}
+                                disabled={disabled}
+                                onPress={() => finish((note) => actions.mark({ region, feel, note }))}
+                                style={styles.feel}
+                            />
+                        ))}
+                    </View>
+                </>
+            )}
+            below={({ disabled, leave }) => (
+                <Button
+                    kind="text"
+                    tone={pain ? 'pain' : 'accent'}
+                    label={pain ? `Pain here too: ${feelText(pain)}` : 'It hurts'}
+                    disabled={disabled}
+                    onPress={() => leave(onPain)}
+                />
+            )}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    feels: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.xs },
+    feel: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.sm },
+});

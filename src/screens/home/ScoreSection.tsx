@@ -1,0 +1,52 @@
+/** The last 7 days and today's score. Either opens that day's factors. */
+import { useState } from 'react';
+
+import ScoreCard from '../../components/readiness/ScoreCard';
+import Text from '../../components/ui/Text';
+import WeekStrip from '../../components/ui/WeekStrip';
+import { useWeek } from '../../hooks/useReadiness';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { LocalDate } from '../../models/time';
+import FactorSheet from './FactorSheet';
+
+export default function ScoreSection() {
+    const routes = useRoutes();
+    const week = useWeek();
+    const [explained, setExplained] = useState<LocalDate>();
+    const today = week.at(-1);
+    if (!today) return null;
+
+    function logNight(date: LocalDate) {
+        setExplained(undefined);
+        routes.navigate('LogNight', { date });
+    }
+
+    const days = week.map(({ date, readiness }) => ({
+        date,
+        spoken: readiness ? `score ${readiness.score}` : 'no score',
+        content: (
+            <Text variant="control" tone={readiness ? 'text' : 'soft'} allowFontScaling={false}>
+                {readiness?.score ?? '–'}
+            </Text>
+        ),
+    }));
+    return (
+        <>
+            <WeekStrip days={days} today={today.date} onPick={setExplained} />
+            <ScoreCard
+                assessment={today}
+                onExplain={() => setExplained(today.date)}
+                onLogNight={() => logNight(today.date)}
+                onAddWorkout={() => routes.navigate('Session')}
+            />
+            {explained && (
+                <FactorSheet
+                    week={week}
+                    date={explained}
+                    onLogNight={() => logNight(explained)}
+                    onClose={() => setExplained(undefined)}
+                />
+            )}
+        </>
+    );
+}

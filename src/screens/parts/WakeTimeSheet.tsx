@@ -1,0 +1,21 @@
+/** Changes the wake time. The reminder follows by itself. */
+import WakeTimeField from '../../components/recovery/WakeTimeField';
+import Button from '../../components/ui/Button';
+import Problem from '../../components/ui/Problem';
+import Sheet from '../../components/ui/Sheet';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useProfile } from '../../hooks/usePlayer';
+import type { ClockTime } from '../../models/time';
+import { wakeTimeForm } from '../../rules/forms';
+
+export default function WakeTimeSheet({ wakeTime, onClose }: { wakeTime: ClockTime; onClose(): void }) {
+    const { change } = useProfile();
+    const form = useCheckedForm(wakeTimeForm, { wakeTime }, (values) => change(values).then(onClose));
+    return (
+        <Sheet title="When do you wake?" onClose={onClose}>
+            <WakeTimeField form={form} />
+            <Problem message={form.problem} />
+            <Button label="Save" busy={form.busy} onPress={form.submit} />
+        </Sheet>
+    );
+}
