@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumPath } from './dev/chromium';
+
+export default defineConfig({
+    testDir: 'e2e',
+    globalSetup: './e2e/support/setUp.ts',
+    fullyParallel: true,
+    forbidOnly: true,
+    workers: 2,
+    timeout: 120_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: {
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        timezoneId: 'Europe/London',
+        actionTimeout: 15_000,
+        screenshot: 'only-on-failure',
+        launchOptions: { executablePath: chromiumPath() },
+    },
+});
