@@ -14,4 +14,3 @@ export class Refusal extends Error {
 export const signedOut = () => new Refusal('signed_out', 'Sign in again');
 export const noClub = () => new Refusal('no_club', 'You are not linked to a club');
 export const sharingOff = () => new Refusal('sharing_off', 'Turn on sharing with your club first');
-export const featureOff = () => new Refusal('feature_off', 'Not turned on by your club');

@@ -7,7 +7,7 @@ import type { Queries } from '../db/connection';
 import { slots } from '../db/schema/team';
 import { Refusal } from '../http/refusal';
 import { openRoute } from '../http/route';
-import { ME, MY_CLUB, teamList, teamWrite } from './teamQuery';
+import { ME, MY_CLUB, teamList, teamRow } from './teamQuery';
 
 const feature = 'bookings_on';
 const SLOT = 'id, staff_role as "staffRole", start, minutes, booked_by is not null as mine';
@@ -22,7 +22,7 @@ const listSlots = teamList(
      order by start, id`,
 );
 
-const book = teamWrite(
+const book = teamRow(
     'bookSlot',
     { feature, needsSharing: true },
     `update slots set booked_by = ${ME}
@@ -30,7 +30,7 @@ const book = teamWrite(
      returning ${SLOT}`,
 );
 
-const cancel = teamWrite(
+const cancel = teamRow(
     'cancelSlot',
     { feature },
     `update slots set booked_by = null where id = $2 and ${UPCOMING} and booked_by = ${ME} returning id`,

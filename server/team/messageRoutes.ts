@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { MESSAGE_PAGE } from '../../contract/team';
 import { Refusal } from '../http/refusal';
 import { openRoute } from '../http/route';
-import { ME, MY_CLUB, teamList, teamWrite } from './teamQuery';
+import { ME, MY_CLUB, teamList, teamRow } from './teamQuery';
 
 const feature = 'messages_on';
 const MESSAGE = 'id, from_club as "fromClub", party, body, sent_at as "sentAt", read_at as "readAt"';
@@ -24,7 +24,7 @@ const listEarlier = teamList(
 );
 
 // The update changes nothing. It makes a retry return the stored row, even one that is still being written.
-const send = teamWrite(
+const send = teamRow(
     'sendMessage',
     { feature, needsSharing: true },
     `insert into messages as stored (id, club_id, user_id, from_club, party, body)
@@ -34,7 +34,7 @@ const send = teamWrite(
      returning ${MESSAGE}`,
 );
 
-const markRead = teamWrite(
+const markRead = teamRow(
     'readMessage',
     { feature, needsSharing: true },
     `update messages set read_at = coalesce(read_at, now())

@@ -6,14 +6,14 @@ import type { FastifyRequest } from 'fastify';
 
 import { CALLER, queryAsPlayer } from '../auth/player';
 import type { Member } from '../club/linkService';
-import { featureOff, noClub, sharingOff } from '../http/refusal';
+import { noClub, Refusal, sharingOff } from '../http/refusal';
 
 /** The caller and their club, for use in SQL. Both are null, and so match no row, unless every check passed. */
 export const ME = '(select user_id from allowed)';
 export const MY_CLUB = '(select club_id from allowed)';
 
 interface Checks {
-    feature?: 'bookings_on' | 'messages_on';
+    feature?: 'bookings_on' | 'messages_on' | 'review_on';
     needsSharing?: boolean;
 }
 
@@ -45,7 +45,7 @@ function teamQuery<Json>(name: string, { feature, needsSharing }: Checks, work: 
     return async (request: FastifyRequest, values: unknown[]) => {
         const { player, row } = await queryAsPlayer<Outcome<Json>>(request, { name, text }, values);
         if (!row.club_id) throw noClub();
-        if (!row.feature_on) throw featureOff();
+        if (!row.feature_on) throw new Refusal('feature_off', 'Not turned on by your club');
         if (needsSharing && !row.sharing) throw sharingOff();
         return { json: row.json, member: { userId: player.userId, clubId: row.club_id } satisfies Member };
     };
@@ -57,9 +57,9 @@ export function teamList(name: string, checks: Checks, select: string) {
     return async (request: FastifyRequest, ...values: unknown[]) => Buffer.from((await run(request, values)).json);
 }
 
-/** A write of one row, which it returns as `reply`. There is no reply if it matched nothing. */
-export function teamWrite(name: string, checks: Checks, write: string) {
-    const run = teamQuery<string | null>(name, checks, write, 'select row_to_json(result) from result');
+/** A statement that returns one row, the `reply`. There is no reply if it matched nothing. */
+export function teamRow(name: string, checks: Checks, statement: string) {
+    const run = teamQuery<string | null>(name, checks, statement, 'select row_to_json(result) from result');
     return async (request: FastifyRequest, ...values: unknown[]) => {
         const { json, member } = await run(request, values);
         return { reply: json === null ? undefined : Buffer.from(json), member };
