@@ -42,8 +42,14 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
 
     await app.register(helmet);
     await app.register(cors, { origin: config.corsOrigins, methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
-    app.addHook('onRequest', async (_, reply) => {
+    let closing = false;
+    app.addHook('preClose', async () => {
+        closing = true;
+    });
+    app.addHook('onSend', async (_, reply) => {
         reply.header('Cache-Control', 'no-store');
+        // Or the caller's kept-alive connection would hold up the shutdown.
+        if (closing) reply.header('Connection', 'close');
     });
     acceptJson(app);
     app.setValidatorCompiler(validatorCompiler);

@@ -7,6 +7,7 @@ import { dropDatabase, ensureDatabase, uniqueDatabaseName } from '../../dev/serv
 import { buildApp } from '../app';
 import { digest, randomCode, randomToken } from '../auth/secrets';
 import { readConfig } from '../config';
+import { withClient } from '../db/connection';
 
 export const PASSWORD = 'correct horse';
 export const freshEmail = () => `${randomUUID()}@limberday.test`;
@@ -78,6 +79,18 @@ export function testServer() {
             }
             return holding.sort();
         },
+        /** Pauses a request to delete `player` halfway through its transaction, until `meanwhile` is done. */
+        midDeletion: (player, request, meanwhile) =>
+            withClient(server.url, async (holder) => {
+                await holder.query('begin');
+                await holder.query('select from accounts where id = $1 for key share', [player.id]);
+                const reply = request();
+                const waiting = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+                while ((await server.sql(waiting, holder.processID)).length === 0);
+                await meanwhile();
+                await holder.query('commit');
+                return reply;
+            }),
         club: (row) =>
             server.insert('clubs', {
                 name: 'Test Club',
