@@ -1,7 +1,7 @@
 /** Bad input gets a 4xx that names the cause. */
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { routes } from '../../../contract/routes';
 import { PASSWORD, sharedDay, testServer } from '../../__tests__/harness';

@@ -1,5 +1,5 @@
 /** The rules of the monthly review. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FACTOR_NAMES, FEELS } from '../../../contract/vocabulary';
 import { sharedDay } from '../../__tests__/harness';
