@@ -17,8 +17,10 @@ export type TabRoutes = {
 export type RootRoutes = {
     StartFailed: undefined;
     SignIn: undefined;
+    HealthPermission: undefined;
 
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Health: undefined;
     BodyMap: undefined;
     Pain: { region: RegionId } | undefined;
     LogNight: { date: LocalDate };

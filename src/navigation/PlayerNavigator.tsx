@@ -1,5 +1,8 @@
 /** A signed-in player's screens: the first-run steps, then a stack over the five tabs. */
+import { useProfile } from '../hooks/usePlayer';
 import BodyMapScreen from '../screens/BodyMapScreen';
+import HealthPermissionScreen from '../screens/HealthPermissionScreen';
+import HealthScreen from '../screens/HealthScreen';
 import LogNightScreen from '../screens/LogNightScreen';
 import PainScreen from '../screens/PainScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
@@ -8,9 +11,19 @@ import { Stack, stackProps } from './stack';
 import TabNavigator from './TabNavigator';
 
 export default function PlayerNavigator() {
+    const { profile, known } = useProfile();
+    if (known && profile.setup === 'health') {
+        return (
+            <Stack.Navigator {...stackProps}>
+                <Stack.Screen name="HealthPermission" component={HealthPermissionScreen} />
+            </Stack.Navigator>
+        );
+    }
+
     return (
         <Stack.Navigator {...stackProps}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Health" component={HealthScreen} />
             <Stack.Screen name="BodyMap" component={BodyMapScreen} />
             <Stack.Screen name="Pain" component={PainScreen} />
             <Stack.Screen name="LogNight" component={LogNightScreen} />

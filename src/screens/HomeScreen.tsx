@@ -8,6 +8,8 @@ import { usePlayer } from '../hooks/usePlayer';
 import { longDate } from '../utils/format';
 import BodySection from './home/BodySection';
 import Disagreement from './home/Disagreement';
+import HealthNotices from './home/HealthNotices';
+import ImportedWorkoutCard from './home/ImportedWorkoutCard';
 import ScoreSection from './home/ScoreSection';
 import StaffSummary from './home/StaffSummary';
 import StillOpenCards from './home/StillOpenCards';
@@ -25,8 +27,10 @@ export default function HomeScreen() {
             <EachGuarded>
                 <StorageNotices />
                 <ScoreSection />
+                <HealthNotices />
                 <StillOpenCards />
                 <Disagreement />
+                <ImportedWorkoutCard />
                 <BodySection />
                 <StaffSummary />
                 <WakeTimeCard />

@@ -5,10 +5,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PlayerError } from '../models/errors';
 import { HEALTH_KINDS, HealthError, type HealthKind, type HealthReader, type HealthReport } from '../models/health';
 import { type HealthLog, healthLogSchema } from '../models/healthLog';
-import type { Session } from '../models/session';
 import { bookmarksAfterGrant } from '../rules/health/ranges';
 import type { Format } from '../services/storage/vaultService';
-import { dateOf, monthOf } from '../utils/dates';
+import { dateOf } from '../utils/dates';
 import { importHealth } from './healthImport';
 import type { Journal } from './journalStore';
 
@@ -26,9 +25,6 @@ interface HealthState extends HealthReport, Pick<HealthReader, 'storeName' | 'ac
     connect(): Promise<void>;
     /** Never rejects. Calls made during a read share one further read. */
     refresh(): Promise<void>;
-    rateWorkout(session: Session, rpe: number): Promise<void>;
-    /** If they are the same, the session added by hand stays and the imported one is hidden. */
-    settleLookAlike(imported: Session, same: boolean): Promise<void>;
 }
 export type HealthStore = StoreApi<HealthState>;
 
@@ -55,13 +51,6 @@ export function createHealthStore({ reader, journal, now }: HealthParts): Health
     let nextRead: Promise<void> | undefined;
     let prompt: Promise<void> | undefined;
     let justAnswered = false;
-
-    function amend({ id, date }: Session, change: Partial<Session>): Promise<void> {
-        return journal.sessions.getState().update(monthOf(date), (rows) => {
-            if (!rows.some((row) => row.id === id)) throw new PlayerError('That workout has just changed. Try again.');
-            return rows.map((row) => (row.id === id ? { ...row, ...change } : row));
-        });
-    }
 
     return createStore<HealthState>((set, get) => {
         async function read(): Promise<Partial<HealthReport>> {
@@ -120,8 +109,6 @@ export function createHealthStore({ reader, journal, now }: HealthParts): Health
                     set({ saveError: undefined, ...report, reading: false, progress: undefined });
                 })),
             openSettings: () => reader.openSettings(),
-            rateWorkout: (session, rpe) => amend(session, { rpe, rpeFrom: 'player' }),
-            settleLookAlike: (imported, same) => amend(imported, same ? { deleted: true } : { separate: true }),
         };
     });
 }

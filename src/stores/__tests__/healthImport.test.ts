@@ -129,7 +129,7 @@ describe('when each write fails in turn', () => {
             now: morning,
             scene: { workouts: [workout('old', '10-31 23:58', '01 01:00')] },
         });
-        await before.state().rateWorkout(before.sessions()[0], 9);
+        await before.answer({ rpe: 9, rpeFrom: 'player' });
         await failEachWrite({
             now: morning,
             scene: { workouts: [workout('new', '01 00:01', '01 01:00')] },

@@ -6,6 +6,7 @@ import { liveSessions } from '../../rules/sessions';
 import { dateOf } from '../../utils/dates';
 import { createHealthStore } from '../healthStore';
 import { openJournal } from '../journalStore';
+import { saveSession } from '../logActions';
 
 export async function openRig({
     now = Date.parse('2026-11-10T21:00Z'),
@@ -27,6 +28,7 @@ export async function openRig({
         days: () => journal.days.getState().rows,
         day: (date = dateOf(rig.now)) => rig.days().find((day) => day.date === date),
         sessions: () => liveSessions(journal.sessions.getState().rows),
+        answer: (change) => saveSession(journal, { ...rig.sessions()[0], ...change }),
         score: (date = dateOf(rig.now)) => readinessOf(bodyDataOn(rig.days(), rig.sessions(), date), [], date),
 
         /** Connects and waits for the read that this starts. */

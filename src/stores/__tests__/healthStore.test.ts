@@ -144,7 +144,7 @@ describe("the player's answers", () => {
 
     it('keep a rating through later reads', async () => {
         const rig = await connectedRig({ scene: { workouts } });
-        await rig.state().rateWorkout(rig.sessions()[0], 9);
+        await rig.answer({ rpe: 9, rpeFrom: 'player' });
         await rig.refresh();
         expect(rig.sessions()).toMatchObject([{ rpe: 9, rpeFrom: 'player' }]);
     });
@@ -152,17 +152,17 @@ describe("the player's answers", () => {
     it('keep a rating given while a read is under way', async () => {
         const rig = await connectedRig({ scene: { workouts } });
         rig.scene = { workouts: [workout('match', '10 18:00', '10 19:10')] };
-        await Promise.all([rig.refresh(), rig.state().rateWorkout(rig.sessions()[0], 9)]);
+        await Promise.all([rig.refresh(), rig.answer({ rpe: 9, rpeFrom: 'player' })]);
         expect(rig.sessions()).toMatchObject([{ rpe: 9, minutes: 70 }]);
     });
 
     it.each([
-        [true, ['by-hand']],
-        [false, ['match', 'by-hand']],
-    ])('settle a look-alike for good (same: %s)', async (same, ids) => {
+        [{ deleted: true }, ['by-hand']],
+        [{ separate: true }, ['by-hand', 'match']],
+    ])('settle a look-alike for good with %j', async (answer, ids) => {
         const rig = await connectedRig({ scene: { workouts } });
         await rig.journal.sessions.getState().update('2026-11', (rows) => [...rows, manualSession()]);
-        await rig.state().settleLookAlike(rig.sessions()[0], same);
+        await rig.answer(answer);
         await rig.refresh();
         expect(rig.sessions().map(({ id }) => id)).toEqual(ids);
     });
