@@ -12,7 +12,8 @@ const email = z
     .pipe(z.email('That does not look like an email address'));
 
 const password = z.string('Enter your password').min(1, 'Enter your password').max(200, 'Use at most 200 characters');
-const newPassword = password.min(8, 'Use at least 8 characters');
+export const SHORTEST_PASSWORD = 8;
+const newPassword = password.min(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters`);
 
 const signedIn = z.object({ token: z.string(), userId: z.guid(), email: z.string() });
 export type SignedIn = z.infer<typeof signedIn>;

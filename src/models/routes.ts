@@ -17,10 +17,13 @@ export type TabRoutes = {
 export type RootRoutes = {
     StartFailed: undefined;
     SignIn: undefined;
+    ResetPassword: { email: string };
+    Deleting: undefined;
     HealthPermission: undefined;
 
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Health: undefined;
+    ChangePassword: undefined;
     BodyMap: undefined;
     Pain: { region: RegionId } | undefined;
     LogNight: { date: LocalDate };

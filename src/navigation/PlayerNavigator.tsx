@@ -1,6 +1,7 @@
 /** A signed-in player's screens: the first-run steps, then a stack over the five tabs. */
 import { useProfile } from '../hooks/usePlayer';
 import BodyMapScreen from '../screens/BodyMapScreen';
+import ChangePasswordScreen from '../screens/ChangePasswordScreen';
 import HealthPermissionScreen from '../screens/HealthPermissionScreen';
 import HealthScreen from '../screens/HealthScreen';
 import LogNightScreen from '../screens/LogNightScreen';
@@ -24,6 +25,7 @@ export default function PlayerNavigator() {
         <Stack.Navigator {...stackProps}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="Health" component={HealthScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
             <Stack.Screen name="BodyMap" component={BodyMapScreen} />
             <Stack.Screen name="Pain" component={PainScreen} />
             <Stack.Screen name="LogNight" component={LogNightScreen} />

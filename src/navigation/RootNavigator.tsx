@@ -4,6 +4,8 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useAccount } from '../hooks/useApp';
 import { useRunningClock } from '../hooks/useClock';
 import { PlayerContext } from '../hooks/usePlayer';
+import DeletingScreen from '../screens/DeletingScreen';
+import ResetPasswordScreen from '../screens/ResetPasswordScreen';
 import SignInScreen from '../screens/SignInScreen';
 import StartFailedScreen from '../screens/StartFailedScreen';
 import { navigationTheme } from '../theme/libraryThemes';
@@ -34,7 +36,9 @@ export default function RootNavigator({ onReady }: { onReady?(): void }) {
                 ) : (
                     <Stack.Navigator {...stackProps}>
                         {stage.name === 'failed' && <Stack.Screen name="StartFailed" component={StartFailedScreen} />}
+                        {stage.name === 'deleting' && <Stack.Screen name="Deleting" component={DeletingScreen} />}
                         <Stack.Screen name="SignIn" component={SignInScreen} />
+                        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
                     </Stack.Navigator>
                 )}
             </NavigationContainer>

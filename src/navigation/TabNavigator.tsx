@@ -4,6 +4,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useReminderTaps } from '../hooks/useWindDown';
 import type { ScreenProps, TabRoutes } from '../models/routes';
 import HomeScreen from '../screens/HomeScreen';
+import MoreScreen from '../screens/MoreScreen';
 import { stackProps } from './stack';
 import TabBar from './TabBar';
 
@@ -15,6 +16,7 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
     return (
         <Tabs.Navigator {...stackProps} tabBar={(props) => <TabBar {...props} />}>
             <Tabs.Screen name="Home" component={HomeScreen} />
+            <Tabs.Screen name="More" component={MoreScreen} />
         </Tabs.Navigator>
     );
 }

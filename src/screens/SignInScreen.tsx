@@ -4,8 +4,9 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { authRoutes } from '../../contract/auth';
 import { DISCLAIMER } from '../../contract/vocabulary';
+import EmailField from '../components/account/EmailField';
+import PasswordField from '../components/account/PasswordField';
 import Button from '../components/ui/Button';
-import Field from '../components/ui/Field';
 import Pills from '../components/ui/Pills';
 import Problem from '../components/ui/Problem';
 import Row from '../components/ui/Row';
@@ -13,12 +14,13 @@ import Screen from '../components/ui/Screen';
 import Text from '../components/ui/Text';
 import { useAccount } from '../hooks/useApp';
 import { useCheckedForm } from '../hooks/useCheckedForm';
+import type { ScreenProps } from '../models/routes';
 import { space } from '../theme/tokens';
 
 const LABELS = { signIn: 'Sign in', signUp: 'Create account' };
 const MODES = (['signIn', 'signUp'] as const).map((value) => ({ value, label: LABELS[value] }));
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     const { stage, signIn } = useAccount();
     const { email = '', notice } = stage.name === 'signedOut' ? stage : {};
     const [mode, setMode] = useState<keyof typeof LABELS>('signIn');
@@ -42,27 +44,21 @@ export default function SignInScreen() {
             </View>
             {notice && <Row icon="information-outline" title={notice} />}
             <Pills tabs label="Account" options={MODES} value={mode} onChange={setMode} />
-            <Field
-                control={form.control}
-                name="email"
-                label="Email"
-                inputMode="email"
-                autoCapitalize="none"
-                autoComplete="email"
-                autoCorrect={false}
-                returnKeyType="next"
-                onSubmitEditing={() => form.setFocus('password')}
-            />
-            <Field
+            <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
+            <PasswordField
                 control={form.control}
                 name="password"
                 label="Password"
-                hint={mode === 'signUp' ? 'At least 8 characters' : undefined}
-                secureTextEntry
-                autoCapitalize="none"
-                autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
+                isNew={mode === 'signUp'}
                 onSubmitEditing={form.submit}
             />
+            {mode === 'signIn' && (
+                <Button
+                    kind="text"
+                    label="Forgot password"
+                    onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+                />
+            )}
             <Text variant="caption">{DISCLAIMER}</Text>
         </Screen>
     );

@@ -27,6 +27,7 @@ interface AccountState {
     signOut(): Promise<void>;
     /** `receipt` is a fresh random UUID. */
     deleteAccount(receipt: string): Promise<void>;
+    resumeDeletion(): Promise<void>;
     /** Gives up a deletion that the server has not confirmed. */
     keepAccount(): Promise<void>;
 }
@@ -128,6 +129,8 @@ export function createAccountStore(services: Services) {
             await save({ ...saved(), deletion: { receipt: saved().deletion?.receipt ?? receipt, step: 'asked' } });
             await finishDeletion();
         },
+
+        resumeDeletion: finishDeletion,
 
         async keepAccount() {
             const { account, deletion } = saved();

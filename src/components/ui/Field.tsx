@@ -9,7 +9,7 @@ import Problem from './Problem';
 import { SheetInputContext } from './sheetInput';
 import Text from './Text';
 
-interface Props<Values extends FieldValues, Parsed> extends Omit<TextInputProps, 'label' | 'theme'> {
+export interface FieldProps<Values extends FieldValues, Parsed> extends Omit<TextInputProps, 'label' | 'theme'> {
     control: Control<Values, unknown, Parsed>;
     name: FieldPath<Values>;
     label: string;
@@ -18,7 +18,7 @@ interface Props<Values extends FieldValues, Parsed> extends Omit<TextInputProps,
     limit?: number;
 }
 
-export default function Field<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
+export default function Field<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>) {
     const { control, name, label, hint, limit = Infinity, ...input } = props;
     const {
         field: { ref, value, onChange, onBlur },

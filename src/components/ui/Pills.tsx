@@ -13,9 +13,10 @@ interface Props<Value> {
     onChange(value: NoInfer<Value>): void;
     /** One joined bar that switches between views, in place of separate pills. */
     tabs?: boolean;
+    disabled?: boolean;
 }
 
-export default function Pills<Value extends string>({ label, options, value, onChange, tabs }: Props<Value>) {
+export default function Pills<Value extends string>({ label, options, value, onChange, tabs, disabled }: Props<Value>) {
     return (
         <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={[styles.group, tabs && styles.bar]}>
             {options.map((option) => {
@@ -26,6 +27,7 @@ export default function Pills<Value extends string>({ label, options, value, onC
                         {...(tabs
                             ? { role: 'tab', 'aria-selected': chosen }
                             : { role: 'radio', 'aria-checked': chosen })}
+                        disabled={disabled}
                         onPress={() => onChange(option.value)}
                         style={[styles.pill, tabs && styles.tab, chosen && styles.chosen]}
                     >

@@ -1,0 +1,27 @@
+/** The three switches that let data leave the phone. */
+import Row from '../../components/ui/Row';
+import { useAction } from '../../hooks/useAction';
+import { useProfile } from '../../hooks/usePlayer';
+import { useServerQuery } from '../../hooks/useServerQuery';
+
+export default function SharingSwitches() {
+    const { profile, change } = useProfile();
+    const consensus = useAction((shareConsensus: boolean) => change({ shareConsensus }));
+    const ai = useAction((aiEnabled: boolean) => change({ aiEnabled }));
+    const noAi = useServerQuery('aiStatus', {}).data?.available === false;
+
+    return (
+        <>
+            <Row
+                title="Share with Consensus"
+                detail="Help show what works for similar players"
+                toggle={{ on: profile.shareConsensus, onChange: consensus.run }}
+            />
+            <Row
+                title="AI answers"
+                detail={noAi ? 'AI is not set up on this server' : 'Ask a question in any staff room'}
+                toggle={{ on: profile.aiEnabled, onChange: ai.run }}
+            />
+        </>
+    );
+}
