@@ -37,8 +37,8 @@ export function sessionForm(latest: LocalDate) {
         date: sessionSchema.shape.date.refine((date) => date <= latest, 'A workout cannot be in the future'),
         minutes: z.string().transform((text, context) => {
             const minutes = readHoursAndMinutes(text) ?? readNumber(text, MINUTES) ?? 0;
-            if (minutes >= 1 && minutes <= MOST_SESSION_MINUTES) return Math.round(minutes);
-            return refuse(context, `Enter the minutes, from 1 to ${MOST_SESSION_MINUTES}`);
+            if (Number.isInteger(minutes) && minutes >= 1 && minutes <= MOST_SESSION_MINUTES) return minutes;
+            return refuse(context, `Enter whole minutes, from 1 to ${MOST_SESSION_MINUTES}`);
         }),
         rpe: z.int('Pick an effort from 1 to 10').min(1).max(10),
     });

@@ -1,0 +1,80 @@
+import { breakdownOf, changeSince } from '../breakdown';
+import { disagreementOf, headlineOf, reasonOf, scoreTone } from '../verdict';
+import { assessed, DATA_80, daysWith, effort, mark, steadyThen } from './coreBuilders';
+
+const plain = (text) => text.replaceAll('\u00a0', ' ');
+
+test.each([
+    [65, 'Above your usual', 'accent'],
+    [64, 'Usual for you', 'accent'],
+    [45, 'Usual for you', 'accent'],
+    [44, 'Below your usual', 'amber'],
+    [30, 'Below your usual', 'amber'],
+    [29, 'Well below your usual', 'amber'],
+])('%d reads "%s"', (score, words, tone) => {
+    const day = assessed(DATA_80);
+    expect(headlineOf(day, { ...day.readiness, score })).toBe(words);
+    expect(scoreTone({ ...day.readiness, score })).toBe(tone);
+});
+
+test.each([
+    [
+        assessed(DATA_80, [mark('leftCalf', 'sore')]),
+        'Above your usual',
+        'Sleep and resting heart rate push it up. A sore left calf takes 10 off.',
+    ],
+    [assessed(steadyThen({ sleepMinutes: 450 })), 'Usual for you', 'Your readings match your usual.'],
+    [
+        assessed(steadyThen({ sleepMinutes: 300, hrvMs: 63 })),
+        'Below your usual',
+        'HRV pushes it up; sleep pulls it down.',
+    ],
+    [assessed(steadyThen({ sleepMinutes: 300 }), [mark('neck', 'pain')]), 'Below your usual', 'Sleep pulls it down.'],
+    [assessed(daysWith('sleepMinutes', [400, 400], 400)), 'Early estimate', 'Learning your usual: 2 of 3 nights.'],
+    [
+        assessed([], [mark('neck', 'pain')], [effort(1, 60)]),
+        'Held down by pain',
+        'Last night is not in yet. Pain in your neck caps it at 40.',
+    ],
+])('headline and reason %#', (day, headline, reason) => {
+    expect([headlineOf(day, day.readiness), reasonOf(day, day.readiness)]).toEqual([headline, reason]);
+});
+
+test('a factor that gives no points says why', () => {
+    const day = assessed([{ date: '2027-01-05', restingHr: 50 }, ...daysWith('sleepMinutes', [400], 450)]);
+    expect(breakdownOf(day, day.readiness, true).level.map(({ detail }) => plain(detail))).toEqual([
+        '7 h 30 · Learning your usual: 1 of 3 nights',
+        'No HRV from your device',
+        'Not in yet',
+        'No workouts logged yet',
+    ]);
+});
+
+test('the change since yesterday names each factor that moved', () => {
+    const yesterday = assessed(steadyThen({ sleepMinutes: 525 })).readiness;
+    const today = assessed(DATA_80, [mark('neck', 'sore')]).readiness;
+    expect(plain(changeSince(yesterday, today, true))).toBe(
+        'Up 10 on yesterday: sleep +10, resting heart rate +10, soreness −10.',
+    );
+    expect(changeSince(today, today, true)).toBe('Same as yesterday.');
+    expect(changeSince(undefined, today, true)).toBe('No score yesterday to compare with.');
+});
+
+describe('feel and data disagree', () => {
+    test('when the data score, not the final one, is 70 or more with a sore or painful spot', () => {
+        expect(disagreementOf(assessed(steadyThen({ sleepMinutes: 600 }), [mark('neck', 'sore')]))).toBe(
+            'Data is good, but your neck is sore.',
+        );
+        expect(disagreementOf(assessed(DATA_80, [mark('neck', 'pain')]))).toBe('Data is good, but your neck hurts.');
+        expect(disagreementOf(assessed(steadyThen({ sleepMinutes: 592 }), [mark('neck', 'sore')]))).toBeUndefined();
+        expect(disagreementOf(assessed(DATA_80, [mark('neck', 'stiff')]))).toBeUndefined();
+    });
+
+    test('when sleep is under 80% of usual and nothing negative is marked', () => {
+        const after = (sleepMinutes, feel) =>
+            disagreementOf(assessed(steadyThen({ sleepMinutes }), [mark('neck', feel)]));
+        expect(after(359, 'loose')).toBe('Short sleep, but nothing marked stiff or sore.');
+        expect(after(360, 'loose')).toBeUndefined();
+        expect(after(359, 'stiff')).toBeUndefined();
+    });
+});
