@@ -1,4 +1,4 @@
-/** The three staff roles. Each role's name is also the name of its colour. */
+/** The three staff roles. Each role's name is also the name of its colour, and its title is its room's route. */
 import type { StaffRole } from '../../contract/vocabulary';
 import type { IconName } from '../models/icon';
 

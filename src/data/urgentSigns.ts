@@ -37,3 +37,8 @@ export function urgentSigns(region: RegionId): { signs: string[]; leads: boolean
         leads: LEADING_PARTS.includes(part),
     };
 }
+
+/** What must be read before any upkeep on a leg muscle, where a clot can pass for soreness. */
+export function warningBeforeUpkeep(region: RegionId): string | undefined {
+    return CLOT_PARTS.includes(REGIONS[region].part) ? `${CLOT_SIGN}? Skip this and get urgent help.` : undefined;
+}

@@ -21,9 +21,11 @@ export function useStaffItems() {
     const assessment = useAssessment();
     const spots = useWatchedSpots();
     const { value: doneIds, update } = useStored(STAFF_DONE);
+    const items = useMemo(() => staffItemsOf(assessment, spots, doneIds), [assessment, spots, doneIds]);
 
     return {
-        items: useMemo(() => staffItemsOf(assessment, spots, doneIds), [assessment, spots, doneIds]),
+        items,
+        covered: items.every(({ done }) => done),
         setDone: ({ id }: StaffItem, done: boolean) =>
             update((ids) => [...ids.filter((other) => other !== id), ...(done ? [id] : [])].slice(-DONE_IDS_KEPT)),
     };

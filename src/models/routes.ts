@@ -29,7 +29,10 @@ export type RootRoutes = {
     LogNight: { date: LocalDate };
     Session: { session: Session } | undefined;
 
+    Performance: undefined;
+    Medical: undefined;
     Recovery: undefined;
+    Consensus: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

@@ -2,10 +2,13 @@
 import { useProfile } from '../hooks/usePlayer';
 import BodyMapScreen from '../screens/BodyMapScreen';
 import ChangePasswordScreen from '../screens/ChangePasswordScreen';
+import ConsensusScreen from '../screens/ConsensusScreen';
 import HealthPermissionScreen from '../screens/HealthPermissionScreen';
 import HealthScreen from '../screens/HealthScreen';
 import LogNightScreen from '../screens/LogNightScreen';
+import MedicalScreen from '../screens/MedicalScreen';
 import PainScreen from '../screens/PainScreen';
+import PerformanceScreen from '../screens/PerformanceScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
 import SessionScreen from '../screens/SessionScreen';
 import { Stack, stackProps } from './stack';
@@ -31,7 +34,10 @@ export default function PlayerNavigator() {
             <Stack.Screen name="LogNight" component={LogNightScreen} />
             <Stack.Screen name="Session" component={SessionScreen} />
 
+            <Stack.Screen name="Performance" component={PerformanceScreen} />
+            <Stack.Screen name="Medical" component={MedicalScreen} />
             <Stack.Screen name="Recovery" component={RecoveryScreen} />
+            <Stack.Screen name="Consensus" component={ConsensusScreen} />
         </Stack.Navigator>
     );
 }

@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
 import { useHousekeeping } from '../hooks/useHousekeeping';
+import { useAnswerSending } from '../hooks/useOutcomes';
 import { useServerCache } from '../hooks/useServerCache';
 
 /** A component of its own, so that its state never redraws a screen. */
 function BackgroundWork() {
     useHousekeeping();
+    useAnswerSending();
     return null;
 }
 

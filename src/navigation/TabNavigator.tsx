@@ -5,6 +5,7 @@ import { useReminderTaps } from '../hooks/useWindDown';
 import type { ScreenProps, TabRoutes } from '../models/routes';
 import HomeScreen from '../screens/HomeScreen';
 import MoreScreen from '../screens/MoreScreen';
+import StaffScreen from '../screens/StaffScreen';
 import { stackProps } from './stack';
 import TabBar from './TabBar';
 
@@ -16,6 +17,7 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
     return (
         <Tabs.Navigator {...stackProps} tabBar={(props) => <TabBar {...props} />}>
             <Tabs.Screen name="Home" component={HomeScreen} />
+            <Tabs.Screen name="Staff" component={StaffScreen} />
             <Tabs.Screen name="More" component={MoreScreen} />
         </Tabs.Navigator>
     );

@@ -7,7 +7,7 @@ import type { LocalDate } from '../models/time';
 import { HOUR_MS } from '../utils/dates';
 import { isFromToday, lingers } from './marks';
 
-const HARD_RPE = 7;
+export const HARD_RPE = 7;
 const RECOVERY_MS = 48 * HOUR_MS;
 
 export interface RegionState {

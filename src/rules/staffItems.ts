@@ -1,37 +1,59 @@
 /** What the staff need from the player today. Only exceptions open an item, so most days are covered. */
-import { type BodyPart, type RegionId, REGIONS } from '../../contract/regions';
+import { type RegionId, REGIONS } from '../../contract/regions';
 import type { StaffRole } from '../../contract/vocabulary';
+import { INTERVENTION_WORDS, type Upkeep, UPKEEP } from '../data/upkeep';
+import { PAIN_ADVICE, warningBeforeUpkeep } from '../data/urgentSigns';
 import type { Assessment } from '../models/assessment';
+import type { LocalDate } from '../models/time';
+import { daysBetween } from '../utils/dates';
 import { countOf, durationOf } from '../utils/words';
 import { loadDetail } from './breakdown';
 import type { WatchedSpot } from './episodes';
 import { isLoadSpike } from './load';
 import { isShortSleep } from './signals';
 
-const NO_UPKEEP: BodyPart[] = ['head', 'chest', 'abdomen'];
-
-const ROLES = { pain: 'medical', slow: 'medical', upkeep: 'medical', load: 'performance', sleep: 'recovery' } as const;
+const KINDS = {
+    pain: { role: 'medical', step: `Rest it, and mark it better once it has gone. ${PAIN_ADVICE}` },
+    slow: { role: 'medical', step: 'Ease off whatever makes it worse, and keep marking it each day.' },
+    upkeep: { role: 'medical', step: 'Stop if it hurts.' },
+    load: { role: 'performance', step: 'Pick one session in the next few days to shorten or drop.' },
+    sleep: { role: 'recovery', step: 'Keep caffeine to the start of your day, and wind down on time tonight.' },
+} as const;
 
 export interface StaffItem {
     id: string;
     role: StaffRole;
-    kind: keyof typeof ROLES;
+    kind: keyof typeof KINDS;
     region?: RegionId;
     text: string;
+    /** To be read before the step. */
+    warning?: string;
+    /** The one thing to do next. */
+    step: string;
+    upkeep?: Upkeep;
     done: boolean;
 }
 
-type Need = Pick<StaffItem, 'kind' | 'region' | 'text'>;
+type Need = Omit<StaffItem, 'id' | 'role' | 'step' | 'done'>;
 
-function needsOf({ region, inPain, flagged, daysSore }: WatchedSpot): Need[] {
-    const { name, part } = REGIONS[region];
+/** One kind a day, taken in turn, so that the player can tell which one helped. */
+function upkeepOn(date: LocalDate, { region, since }: WatchedSpot): Upkeep | undefined {
+    const choices = UPKEEP[REGIONS[region].part];
+    return choices.at(daysBetween(since, date) % choices.length);
+}
+
+function needsOf(spot: WatchedSpot, date: LocalDate): Need[] {
+    const { region, inPain, flagged, daysSore } = spot;
+    const { name } = REGIONS[region];
     const needs: Need[] = [];
     if (inPain) needs.push({ kind: 'pain', region, text: `Pain in your ${name} is still open` });
     if (flagged) {
         needs.push({ kind: 'slow', region, text: `Your ${name} is slow to recover: ${countOf(daysSore, 'day')} sore` });
     }
-    if (flagged && !inPain && !NO_UPKEEP.includes(part)) {
-        needs.push({ kind: 'upkeep', region, text: `A few minutes of upkeep for your ${name}` });
+    const upkeep = flagged && !inPain && upkeepOn(date, spot);
+    if (upkeep) {
+        const text = `${upkeep.minutes} minutes of ${INTERVENTION_WORDS[upkeep.intervention]} for your ${name}`;
+        needs.push({ kind: 'upkeep', region, text, upkeep, warning: warningBeforeUpkeep(region) });
     }
     return needs;
 }
@@ -42,7 +64,9 @@ export function staffItemsOf(
     spots: readonly WatchedSpot[],
     doneIds: readonly string[],
 ): StaffItem[] {
-    const needs = spots.flatMap(needsOf).sort((a, b) => Number(b.kind === 'pain') - Number(a.kind === 'pain'));
+    const needs = spots
+        .flatMap((spot) => needsOf(spot, date))
+        .sort((a, b) => Number(b.kind === 'pain') - Number(a.kind === 'pain'));
     if (isLoadSpike(load)) needs.push({ kind: 'load', text: `Your last 7 days were ${loadDetail(load)}` });
     if (isShortSleep(sleep)) {
         const text = `You slept ${durationOf(sleep.reading)}, well short of your usual ${durationOf(sleep.usual)}`;
@@ -50,6 +74,15 @@ export function staffItemsOf(
     }
     return needs.map((need) => {
         const id = [need.kind === 'pain' ? 'open' : date, need.kind, need.region].join('/');
-        return { ...need, id, role: ROLES[need.kind], done: need.kind !== 'pain' && doneIds.includes(id) };
+        const { role, step } = KINDS[need.kind];
+        const done = need.kind !== 'pain' && doneIds.includes(id);
+        return { ...need, id, role, step: need.upkeep ? `${need.upkeep.how} ${step}` : step, done };
     });
+}
+
+/** A role's open items in a line or two, if it has any. */
+export function openSummary(items: readonly StaffItem[], role: StaffRole): string | undefined {
+    const texts = items.filter((item) => item.role === role && !item.done).map(({ text }) => `${text}.`);
+    if (texts.length === 0) return undefined;
+    return texts.length > 2 ? `${texts[0]} And ${texts.length - 1} more.` : texts.join(' ');
 }

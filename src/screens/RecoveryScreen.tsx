@@ -4,13 +4,13 @@ import { useState } from 'react';
 import NightsCard from '../components/recovery/NightsCard';
 import WindDownCard from '../components/recovery/WindDownCard';
 import Row from '../components/ui/Row';
-import Screen from '../components/ui/Screen';
 import { useAssessment, useTrend } from '../hooks/useReadiness';
 import { useWindDown } from '../hooks/useWindDown';
 import type { ScreenProps } from '../models/routes';
 import { clockText } from '../utils/format';
 import ReminderSwitch from './parts/ReminderSwitch';
 import WakeTimeSheet from './parts/WakeTimeSheet';
+import Room from './staff/Room';
 
 export default function RecoveryScreen({ navigation }: ScreenProps<'Recovery'>) {
     const { date, signals } = useAssessment();
@@ -19,7 +19,7 @@ export default function RecoveryScreen({ navigation }: ScreenProps<'Recovery'>) 
     const [editing, setEditing] = useState(false);
 
     return (
-        <Screen title="Recovery" onBack={navigation.goBack}>
+        <Room staff="recovery">
             <WindDownCard windDown={windDown} />
             <Row
                 icon="alarm"
@@ -31,6 +31,6 @@ export default function RecoveryScreen({ navigation }: ScreenProps<'Recovery'>) 
             <ReminderSwitch title="Remind me" />
             <NightsCard nights={nights} sleep={signals.sleep} onLog={() => navigation.navigate('LogNight', { date })} />
             {editing && <WakeTimeSheet wakeTime={windDown.wakeTime} onClose={() => setEditing(false)} />}
-        </Screen>
+        </Room>
     );
 }

@@ -1,34 +1,27 @@
 /** What each role needs from the player, or that today is covered. */
 import { STAFF_ROLES } from '../../../contract/vocabulary';
+import CoveredRow from '../../components/staff/CoveredRow';
 import Row from '../../components/ui/Row';
 import { ROLES } from '../../data/roles';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useStaffItems } from '../../hooks/useStaffItems';
 import { useWindDown } from '../../hooks/useWindDown';
+import { openSummary } from '../../rules/staffItems';
 import { clockText } from '../../utils/format';
 
 export default function StaffSummary() {
     const routes = useRoutes();
-    const open = useStaffItems().items.filter(({ done }) => !done);
+    const { items, covered } = useStaffItems();
     const { time } = useWindDown();
 
-    if (open.length === 0) {
+    if (covered) {
         return (
-            <Row
-                icon="check"
-                tone="medical"
-                title="Today is covered"
-                detail={`Wind down around ${clockText(time)}`}
-                onPress={() => routes.navigate('Recovery')}
-            />
+            <CoveredRow detail={`Wind down around ${clockText(time)}`} onPress={() => routes.navigate('Recovery')} />
         );
     }
     return STAFF_ROLES.map((role) => {
-        const texts = open.filter((item) => item.role === role).map(({ text }) => `${text}.`);
-        if (texts.length === 0) return null;
-        const detail = texts.length > 2 ? `${texts[0]} And ${texts.length - 1} more.` : texts.join(' ');
-        return (
-            <Row key={role} {...ROLES[role]} tone={role} detail={detail} onPress={() => routes.navigate('Recovery')} />
-        );
+        const detail = openSummary(items, role);
+        const open = () => routes.navigate(ROLES[role].title);
+        return detail ? <Row key={role} {...ROLES[role]} tone={role} detail={detail} onPress={open} /> : null;
     });
 }

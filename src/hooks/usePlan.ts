@@ -1,0 +1,25 @@
+/** The 7-day plan, and the match that it leads to. */
+import { useMemo } from 'react';
+
+import { planOf } from '../rules/plan';
+import { dateOf } from '../utils/dates';
+import { useMatches } from './useClub';
+import { useSessions } from './usePlayer';
+import { useAssessment } from './useReadiness';
+import { useWatchedSpots } from './useStaffItems';
+
+export function usePlan() {
+    const { date: today, readiness, load } = useAssessment();
+    const matches = useMatches();
+    const sessions = useSessions();
+    const spots = useWatchedSpots();
+
+    return useMemo(() => {
+        const matchDates = matches.map(({ kickoff }) => dateOf(Date.parse(kickoff)));
+        return {
+            today,
+            plan: planOf({ today, matchDates, sessions, spots, score: readiness?.score, ratio: load.ratio }),
+            nextMatch: matches[matchDates.findIndex((date) => date >= today)],
+        };
+    }, [today, matches, sessions, spots, readiness, load]);
+}
