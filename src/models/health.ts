@@ -72,6 +72,8 @@ export interface HealthReader {
     storeName: string;
     /** One sentence on where access is changed once `openSettings` has opened the store. */
     accessHint: string;
+    /** A readable kind hides nothing from this many past days. Unset for a store that can hide any of it. */
+    sureDays?: number;
     /** Shows the system's prompt. It resolves whatever the player answers. */
     requestAccess(): Promise<void>;
     /** The kinds worth reading now. Never prompts. Apple hides refusals, so there a refused kind reads as empty. */

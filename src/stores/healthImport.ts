@@ -1,15 +1,15 @@
 /** One pass over the health store: reads each kind's days, newest first, and writes each batch as it arrives. */
-import { HEALTH_KINDS, type HealthKind, type HealthReader, type WorkoutSample } from '../models/health';
+import { HEALTH_KINDS, type HealthKind, type HealthReader } from '../models/health';
 import type { HealthDay } from '../models/healthDay';
-import type { DayRange, HealthLog } from '../models/healthLog';
+import type { HealthLog } from '../models/healthLog';
 import type { Session } from '../models/session';
 import { daysFrom, patchMonth } from '../rules/health/days';
 import { recentHrvDays } from '../rules/health/hrv';
 import { batchesToRead, bookmarkAfterNothing, datesIn, withMargins } from '../rules/health/ranges';
-import { reconcileMonth } from '../rules/health/reconcile';
+import { reconcileMonth, type WorkoutRead } from '../rules/health/reconcile';
 import { inOriginalZones, zonesAfterRead } from '../rules/health/zones';
 import { readBatch } from '../services/health/batchService';
-import { dateOf, monthOf } from '../utils/dates';
+import { dateOf, monthOf, shiftDate } from '../utils/dates';
 import type { Journal } from './journalStore';
 import type { ValueStore } from './shelfStore';
 
@@ -40,12 +40,11 @@ function writeDays({ days }: Journal, patches: readonly HealthDay[]): Promise<vo
     return writeAll(monthsOf(patches.map((patch) => patch.date)).map(write));
 }
 
-async function writeSessions({ sessions }: Journal, workouts: WorkoutSample[], range: DayRange): Promise<void> {
-    const seen = withMargins('workouts', range);
+async function writeSessions({ sessions }: Journal, read: WorkoutRead): Promise<void> {
+    const seen = withMargins('workouts', read.range);
     await sessions.getState().loadSince(seen.first);
     const write = (month: string) => async () => {
-        const reconcile = (rows: Session[]) =>
-            reconcileMonth(month, rows, sessions.getState().rows, { workouts, range });
+        const reconcile = (rows: Session[]) => reconcileMonth(month, rows, sessions.getState().rows, read);
         const known = sessions.getState().rows.filter((session) => monthOf(session.date) === month);
         // Worked out again inside the write, in case the player changed a session while it waited its turn.
         if (reconcile(known) !== known) await sessions.getState().update(month, reconcile);
@@ -72,22 +71,23 @@ export async function importHealth({ reader, journal, log, readable, now, onProg
 
     for (let round = 1; round <= rounds && plans.size > 0; round++) {
         const due = [...plans].flatMap(([kind, plan]) => plan.splice(0, 1).map((range) => ({ kind, range })));
-        const patches: HealthDay[] = [];
+        const results = await readBatch(reader, due, readable, now);
+        for (const result of results) {
+            if ('error' in result) stop([result.kind], result.error);
+            else if (result.samples[result.kind]?.length) found.add(result.kind);
+        }
 
-        for (const result of await readBatch(reader, due, readable, now)) {
-            const { kind, range } = result;
-            if ('error' in result) {
-                stop([kind], result.error);
-            } else if (result.samples[kind]?.length) {
-                found.add(kind);
-                const samples = inOriginalZones(result.samples, before.zones);
-                if (samples.workouts) {
-                    await writeSessions(journal, samples.workouts, range).catch((error) => stop([kind], error));
-                } else {
-                    const read = daysFrom(samples, range, { days: journal.days.getState().rows, hrvDays });
-                    patches.push(...read.patches);
-                    hrvDays = read.hrvDays;
-                }
+        // A store with nothing at all in it may have been reset, which is no reason to lose our copy.
+        const sureFrom = reader.sureDays && found.size > 0 ? shiftDate(today, -reader.sureDays) : undefined;
+        const patches: HealthDay[] = [];
+        for (const { kind, range, samples } of results.filter((result) => 'samples' in result)) {
+            const { workouts, ...readings } = inOriginalZones(samples, before.zones);
+            if (!workouts) {
+                const read = daysFrom(readings, range, { days: journal.days.getState().rows, hrvDays });
+                patches.push(...read.patches);
+                hrvDays = read.hrvDays;
+            } else if (workouts.length > 0 || (sureFrom && range.last >= sureFrom)) {
+                await writeSessions(journal, { workouts, range, sureFrom }).catch((error) => stop([kind], error));
             }
         }
         await writeDays(journal, patches).catch((error) => stop(DAY_KINDS, error));

@@ -3,11 +3,19 @@ import { SESSION_TYPES } from '../../data/sessionTypes';
 import type { Span, WorkoutSample } from '../../models/health';
 import type { DayRange } from '../../models/healthLog';
 import type { Session } from '../../models/session';
+import type { LocalDate } from '../../models/time';
 import { MINUTE_MS, monthOf } from '../../utils/dates';
 import { inRange } from './ranges';
 import { unlessSame, withoutBlanks } from './rows';
 import { wallDate, wallTime } from './samples';
 import { distinctWorkouts, isSameWorkout, storeRating, workoutMinutes } from './workouts';
+
+export interface WorkoutRead {
+    workouts: readonly WorkoutSample[];
+    range: DayRange;
+    /** The store is known to have hidden nothing from this day on. */
+    sureFrom?: LocalDate;
+}
 
 function spanOf({ startedAt, endedAt, minutes }: Session): Span {
     return { start: startedAt ?? endedAt - minutes * MINUTE_MS, end: endedAt };
@@ -58,7 +66,7 @@ export function reconcileMonth(
     month: string,
     stored: Session[],
     everyMonth: readonly Session[],
-    read: { workouts: readonly WorkoutSample[]; range: DayRange },
+    read: WorkoutRead,
 ): Session[] {
     const workouts = distinctWorkouts(read.workouts);
     const ids = new Set(workouts.map((workout) => workout.id));
@@ -89,13 +97,13 @@ export function reconcileMonth(
         }
     }
 
-    // Withdrawn access and limited history hide workouts too. Only an older one shows that this one is really gone.
+    // Withdrawn access and limited history hide workouts too. An older one shows that this one is really gone.
     const visibleFrom = read.workouts.reduce((oldest, workout) => Math.min(oldest, workout.start), Infinity);
     const isGone = (session: Session) =>
         session.source === 'health' &&
         !matched.has(session) &&
         inRange(session.date, read.range) &&
-        session.endedAt > visibleFrom;
+        (session.endedAt > visibleFrom || (read.sureFrom !== undefined && session.date >= read.sureFrom));
     const playerDecided = (session: Session) => session.deleted || session.edited || session.rpeFrom === 'player';
 
     const kept = stored.filter((session) => !replaced.has(session) && (playerDecided(session) || !isGone(session)));

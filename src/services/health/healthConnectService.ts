@@ -85,6 +85,8 @@ export function createHealthConnectReader(
     return {
         storeName: 'Health Connect',
         accessHint: 'In Health Connect, tap App permissions, then Limberday, and allow each kind of data.',
+        // Even without the history permission, a grant reaches back 30 days, the oldest only in part.
+        sureDays: 29,
 
         async requestAccess() {
             await openStore();

@@ -110,6 +110,14 @@ it('cannot tell a refusal from an empty store, and gives no score for either', a
     expect(rig.score()).toBeUndefined();
 });
 
+it.each([SLEEP, WORKOUT, EFFORT])('keeps what it had when %s alone is withdrawn', async (type) => {
+    const records = [night, record(WORKOUT, '10T17:00', '10T18:00', 41), record(EFFORT, '10T17:00', '10T18:00', 9)];
+    const { rig, phone } = await iPhone({ records });
+    phone.refused = [type];
+    await rig.refresh();
+    expect([rig.day(), ...rig.sessions()]).toMatchObject([{ sleepMinutes: 450 }, { rpe: 9 }]);
+});
+
 it('has nothing to query before the prompt has been answered', async () => {
     const { rig } = await iPhone({ records: [night] }, openRig);
     expect(await rig.reader.readableKinds()).toEqual([]);

@@ -143,6 +143,17 @@ describe('paging and limits', () => {
 });
 
 describe('access', () => {
+    it('drops the only workout once it is deleted, but not when the whole store is empty', async () => {
+        const { rig, phone } = await android({ records: [night(), match('10')] });
+        phone.records = [];
+        await rig.refresh();
+        expect([rig.sessions().length, rig.day().sleepMinutes]).toEqual([1, 480]);
+
+        phone.records = [night()];
+        await rig.refresh();
+        expect(rig.sessions()).toEqual([]);
+    });
+
     it('reads only what a partial grant allows, and never asks again by itself', async () => {
         const { rig, phone } = await android({ records: [night()], refuses: KINDS.slice(1) });
         await rig.refresh();
