@@ -28,7 +28,7 @@ export function createHttpClient(baseURL: string): ApiClient {
         const route: Route = routes[name];
         const { params = {}, query, body } = input as Input;
         try {
-            const { data } = await http.request({
+            const { data, status } = await http.request({
                 method: route.method,
                 url: route.url.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params[key] ?? '')),
                 params: query,
@@ -38,6 +38,8 @@ export function createHttpClient(baseURL: string): ApiClient {
                     'Content-Type': body === undefined ? false : 'application/json',
                 },
             });
+            // A portal answers anything with a 200, which must not pass for a deletion or an upload.
+            if (!route.reply && status !== 204) throw offlineError();
             return route.reply?.parse(data) as RouteReply<typeof name>;
         } catch (error) {
             throw toApiError(error);
