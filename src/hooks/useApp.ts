@@ -8,10 +8,14 @@ import { createClockStore } from '../stores/clockStore';
 import { createToastStore } from '../stores/toastStore';
 
 export function createAppStores(services: Services) {
+    const account = createAccountStore(services);
+    const toast = createToastStore();
+    // One account's message, and its Undo, must not reach whoever comes next.
+    account.subscribe(toast.getState().reset);
     return {
-        account: createAccountStore(services),
+        account,
         clock: createClockStore(),
-        toast: createToastStore(),
+        toast,
         onReminderTapped: services.reminders.onTapped,
     };
 }

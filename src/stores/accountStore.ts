@@ -1,4 +1,5 @@
 /** Who is signed in: launch, signing in and out, and deleting the account. */
+import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import type { RouteInput } from '../../contract/routes';
@@ -32,22 +33,41 @@ interface AccountState {
     keepAccount(): Promise<void>;
 }
 
+const NOTICES = {
+    refused: 'You were signed out. Sign in again: your history is still here.',
+    notDeleted: 'You were signed out, so nothing was deleted. Sign in and try again.',
+    deleted: 'Your account and its data are deleted.',
+    tooLate: 'The server had already deleted your account, so its data is now gone from this phone too.',
+};
+
 export function createAccountStore(services: Services) {
     const { api, reminders, storage, tokens } = services;
-    const shelf = createShelf(createVault(storage, 'device'));
+    const deviceVault = createVault(storage, 'device');
+    const shelf = createShelf(deviceVault);
     const device = shelf.open(DEVICE);
     const saved = () => device.getState().value ?? {};
     const save = (value: Device) => device.getState().update(() => value);
     const show = (stage: Stage): void => store.setState({ stage });
 
+    // One change of account at a time, so that a late 401 cannot cut into a deletion or the next sign-in.
+    const changes = new Mutex();
+    const inTurn = (change: () => Promise<void>) => changes.runExclusive(change);
+
+    function currentPlayer(): Player | undefined {
+        const { stage } = store.getState();
+        return stage.name === 'signedIn' ? stage.player : undefined;
+    }
+
     async function enter(account: Account) {
-        show({ name: 'signedIn', player: await openPlayer(services, account, () => void tokenRefused()) });
+        const player: Player = await openPlayer(services, account, () => {
+            void inTurn(async () => (currentPlayer() === player ? tokenRefused() : undefined));
+        });
+        show({ name: 'signedIn', player });
     }
 
     /** The player's data stays on the phone for their next sign-in. */
     async function leave(next: Stage) {
-        const { stage } = store.getState();
-        if (stage.name === 'signedIn') await stage.player.close();
+        await currentPlayer()?.close();
         // Both are tried again on every launch that finds nobody signed in.
         await Promise.allSettled([reminders.cancel(WIND_DOWN_ID), next.name === 'signedOut' && tokens.clear()]);
         show(next);
@@ -61,36 +81,52 @@ export function createAccountStore(services: Services) {
     }
 
     async function tokenRefused() {
-        if (!saved().deletion) return askToSignIn('You were signed out. Sign in again: your history is still here.');
-        // A withdrawn deletion may have gone through after all. Without a token, asking again only finds that out.
-        return finishDeletion();
+        const { account, deletion } = saved();
+        if (!account || !deletion) return askToSignIn(NOTICES.refused);
+        try {
+            // A withdrawn deletion may have gone through after all. Without a token, asking again only finds that out.
+            await api('deleteAccount', { query: { receipt: deletion.receipt } });
+        } catch (error) {
+            // With no answer either way, the next refusal asks again.
+            return errorCode(error) === 'signed_out' ? askToSignIn(NOTICES.refused) : undefined;
+        }
+        await leave({ name: 'deleting' });
+        await wipePhone(account, deletion.receipt, NOTICES.tooLate);
+    }
+
+    /** Only for an account that the server has confirmed gone. */
+    async function wipePhone(account: Account, receipt: string, notice: string) {
+        // A phone too full for this write must still be wiped.
+        await Promise.allSettled([save({ account, deletion: { receipt, step: 'serverWiped' } })]);
+        try {
+            await createVault(storage, account.userId).wipe();
+            // A damaged copy of the device's record, once set aside, would still name the player.
+            await deviceVault.wipe();
+            await save({});
+        } catch (error) {
+            return show({ name: 'deleting', problem: errorText(error) });
+        }
+        await leave({ name: 'signedOut', notice });
     }
 
     /** The server first, then the phone. Each step can be repeated, so a launch can pick it up anywhere. */
     async function finishDeletion() {
         const { account, deletion } = saved();
-        if (!account || !deletion) return;
-        let serverWiped = deletion.step === 'serverWiped';
+        if (!account || !deletion || deletion.step === 'withdrawn') return;
+        const { receipt, step } = deletion;
         await leave({ name: 'deleting' });
         try {
-            if (!serverWiped) {
-                const token = deletion.step === 'asked' ? await tokens.read() : null;
-                await api('deleteAccount', { query: { receipt: deletion.receipt } }, token ?? undefined);
-                serverWiped = true;
-                // A phone too full for this write must still be wiped.
-                await Promise.allSettled([save({ account, deletion: { ...deletion, step: 'serverWiped' } })]);
-            }
-            await createVault(storage, account.userId).wipe();
-            await save({});
-            await leave({ name: 'signedOut', notice: 'Your account and its data are deleted.' });
+            if (step === 'asked')
+                await api('deleteAccount', { query: { receipt } }, (await tokens.read()) ?? undefined);
         } catch (error) {
-            if (errorCode(error) === 'signed_out')
-                return askToSignIn('You were signed out, and nothing was deleted. Sign in again.');
-            show({ name: 'deleting', problem: errorText(error), canKeep: !serverWiped });
+            if (errorCode(error) === 'signed_out') return askToSignIn(NOTICES.notDeleted);
+            return show({ name: 'deleting', problem: errorText(error), canKeep: true });
         }
+        await wipePhone(account, receipt, NOTICES.deleted);
     }
 
-    async function start() {
+    async function restore() {
+        if (currentPlayer()) return;
         await device.getState().load();
         await shelf.setDamagedAside();
         const { loaded, value } = device.getState();
@@ -103,40 +139,47 @@ export function createAccountStore(services: Services) {
         const token = await tokens.read().catch(() => undefined);
         if (token === null) await tokenRefused();
     }
+    const start = () => restore().catch(() => show({ name: 'failed' }));
 
-    const store = createStore<AccountState>((_, get) => ({
+    const store = createStore<AccountState>(() => ({
         stage: { name: 'starting' },
-        start: () => start().catch(() => show({ name: 'failed' })),
+        start: () => inTurn(start),
 
-        async signIn(name, input) {
-            const { token, ...account } = await api<Entrance>(name, input as RouteInput<Entrance>);
-            // The account first: a token stored beside someone else's account would send their data under it.
-            await tokens.clear();
-            await save({ account });
-            await tokens.write(token);
-            await enter(account);
-        },
+        signIn: (name, input) =>
+            inTurn(async () => {
+                const { token, ...account } = await api<Entrance>(name, input as RouteInput<Entrance>);
+                // The account first: a token stored beside someone else's account would send their data under it.
+                await tokens.clear();
+                await save({ account });
+                await tokens.write(token);
+                await enter(account);
+            }),
 
-        async signOut() {
-            const token = await tokens.read().catch(() => null);
-            await save({});
-            await leave({ name: 'signedOut' });
-            // Signing out works offline too. The server then lets the token expire.
-            if (token) void api('signOut', {}, token).catch(() => undefined);
-        },
+        signOut: () =>
+            inTurn(async () => {
+                const token = await tokens.read().catch(() => null);
+                await save({});
+                await leave({ name: 'signedOut' });
+                // Signing out works offline too. The server then lets the token expire.
+                if (token) void api('signOut', {}, token).catch(() => undefined);
+            }),
 
-        async deleteAccount(receipt) {
-            await save({ ...saved(), deletion: { receipt: saved().deletion?.receipt ?? receipt, step: 'asked' } });
-            await finishDeletion();
-        },
+        deleteAccount: (receipt) =>
+            inTurn(async () => {
+                const { account, deletion } = saved();
+                if (!account) return;
+                await save({ account, deletion: { receipt: deletion?.receipt ?? receipt, step: 'asked' } });
+                await finishDeletion();
+            }),
 
-        resumeDeletion: finishDeletion,
+        resumeDeletion: () => inTurn(finishDeletion),
 
-        async keepAccount() {
-            const { account, deletion } = saved();
-            if (deletion?.step === 'asked') await save({ account, deletion: { ...deletion, step: 'withdrawn' } });
-            await get().start();
-        },
+        keepAccount: () =>
+            inTurn(async () => {
+                const { account, deletion } = saved();
+                if (deletion?.step === 'asked') await save({ account, deletion: { ...deletion, step: 'withdrawn' } });
+                await start();
+            }),
     }));
     return store;
 }
