@@ -6,6 +6,7 @@ import type { ScreenProps, TabRoutes } from '../models/routes';
 import HomeScreen from '../screens/HomeScreen';
 import MoreScreen from '../screens/MoreScreen';
 import StaffScreen from '../screens/StaffScreen';
+import TrainingScreen from '../screens/TrainingScreen';
 import { stackProps } from './stack';
 import TabBar from './TabBar';
 
@@ -18,6 +19,7 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
         <Tabs.Navigator {...stackProps} tabBar={(props) => <TabBar {...props} />}>
             <Tabs.Screen name="Home" component={HomeScreen} />
             <Tabs.Screen name="Staff" component={StaffScreen} />
+            <Tabs.Screen name="Training" component={TrainingScreen} />
             <Tabs.Screen name="More" component={MoreScreen} />
         </Tabs.Navigator>
     );
