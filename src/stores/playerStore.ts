@@ -4,6 +4,9 @@ import { ApiError, errorCode, offlineError } from '../models/errors';
 import type { Services } from '../models/services';
 import type { Account } from '../services/storage/deviceFormat';
 import { dateOf } from '../utils/dates';
+import { createClubStore } from './club/clubStore';
+import { createDraftStore } from './club/draftStore';
+import { createOutboxStore } from './club/outboxStore';
 import { createHealthStore } from './healthStore';
 import { openJournal } from './journalStore';
 import { createReminderStore } from './reminderStore';
@@ -32,10 +35,14 @@ export async function openPlayer(services: Services, account: Account, onRefused
         }
     };
 
+    const club = createClubStore(api, journal);
+    const outbox = createOutboxStore(api, journal.shelf, club);
+    const draft = createDraftStore(journal.shelf);
+
     async function close(): Promise<void> {
         closed = true;
         await Promise.all([reminder.getState().stop(), journal.shelf.close()]);
     }
 
-    return { account, journal, health, reminder, api, close };
+    return { account, journal, health, reminder, club, outbox, draft, api, close };
 }
