@@ -17,6 +17,7 @@ async function firstRun(phone, answer) {
         await expect(phone.text(new RegExp(`^${kind}$`))).toBeVisible();
     }
     await phone.tap(answer);
+    await phone.tap('Skip');
     await expect(phone.text('Your health data')).toBeHidden();
 }
 

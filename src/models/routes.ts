@@ -20,6 +20,7 @@ export type RootRoutes = {
     ResetPassword: { email: string };
     Deleting: undefined;
     HealthPermission: undefined;
+    ClubSetup: undefined;
 
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Health: undefined;
@@ -28,6 +29,9 @@ export type RootRoutes = {
     Pain: { region: RegionId } | undefined;
     LogNight: { date: LocalDate };
     Session: { session: Session } | undefined;
+
+    ClubCode: undefined;
+    ClubSharing: undefined;
 
     Performance: undefined;
     Medical: undefined;

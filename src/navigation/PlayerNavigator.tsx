@@ -11,15 +11,22 @@ import PainScreen from '../screens/PainScreen';
 import PerformanceScreen from '../screens/PerformanceScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
 import SessionScreen from '../screens/SessionScreen';
+import ClubCodeScreen from '../screens/team/ClubCodeScreen';
+import ClubSetupScreen from '../screens/team/ClubSetupScreen';
+import ClubSharingScreen from '../screens/team/ClubSharingScreen';
 import { Stack, stackProps } from './stack';
 import TabNavigator from './TabNavigator';
 
 export default function PlayerNavigator() {
     const { profile, known } = useProfile();
-    if (known && profile.setup === 'health') {
+    if (known && profile.setup !== 'done') {
         return (
             <Stack.Navigator {...stackProps}>
-                <Stack.Screen name="HealthPermission" component={HealthPermissionScreen} />
+                {profile.setup === 'health' ? (
+                    <Stack.Screen name="HealthPermission" component={HealthPermissionScreen} />
+                ) : (
+                    <Stack.Screen name="ClubSetup" component={ClubSetupScreen} />
+                )}
             </Stack.Navigator>
         );
     }
@@ -33,6 +40,9 @@ export default function PlayerNavigator() {
             <Stack.Screen name="Pain" component={PainScreen} />
             <Stack.Screen name="LogNight" component={LogNightScreen} />
             <Stack.Screen name="Session" component={SessionScreen} />
+
+            <Stack.Screen name="ClubCode" component={ClubCodeScreen} />
+            <Stack.Screen name="ClubSharing" component={ClubSharingScreen} />
 
             <Stack.Screen name="Performance" component={PerformanceScreen} />
             <Stack.Screen name="Medical" component={MedicalScreen} />

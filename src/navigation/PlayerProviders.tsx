@@ -3,6 +3,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import type { ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
+import { useClubSync } from '../hooks/useClubSync';
 import { useHousekeeping } from '../hooks/useHousekeeping';
 import { useAnswerSending } from '../hooks/useOutcomes';
 import { useServerCache } from '../hooks/useServerCache';
@@ -11,6 +12,7 @@ import { useServerCache } from '../hooks/useServerCache';
 function BackgroundWork() {
     useHousekeeping();
     useAnswerSending();
+    useClubSync();
     return null;
 }
 

@@ -1,0 +1,50 @@
+/** The club sharing switch. It is on whenever the server is sharing, even if this phone sends nothing. */
+import Row from '../../components/ui/Row';
+import { useAction } from '../../hooks/useAction';
+import { useClub } from '../../hooks/useClub';
+import { usePlayer } from '../../hooks/usePlayer';
+import { useRoutes } from '../../hooks/useRoutes';
+import type { Sharing } from '../../models/club';
+
+/** `offDetail` says what is waiting behind the switch. */
+export default function ClubSharingSwitch({ offDetail }: { offDetail?: string }) {
+    const { club } = usePlayer();
+    const { membership, link, sharing } = useClub();
+    const routes = useRoutes();
+    const turnOff = useAction(() => club.withdraw('sharing'));
+    const turnOn = () => routes.navigate(link ? 'ClubSharing' : 'ClubCode');
+
+    const name = membership.link?.club.name;
+    const details: Record<Sharing, string> = {
+        on: `${name} gets a daily summary. Switching off deletes them all.`,
+        elsewhere: `${name} still has what you shared before. Switching off deletes it.`,
+        stopping: `Off. What ${name} has is deleted as soon as you are online.`,
+        off: link
+            ? (offDetail ?? `Off. ${name} sees nothing about your body.`)
+            : 'Off. Link a club with its code first.',
+    };
+
+    return (
+        <>
+            <Row
+                icon="shield-half-full"
+                tone="accent"
+                title="Share with my club"
+                detail={details[sharing]}
+                toggle={{
+                    on: sharing === 'on' || sharing === 'elsewhere',
+                    onChange: (on) => (on ? turnOn() : turnOff.run()),
+                }}
+            />
+            {sharing === 'elsewhere' && (
+                <Row
+                    icon="cellphone"
+                    tone="amber"
+                    title="Share from this phone"
+                    detail="It sends nothing until you agree here too."
+                    onPress={turnOn}
+                />
+            )}
+        </>
+    );
+}
