@@ -10,7 +10,7 @@ export type TabRoutes = {
     Home: undefined;
     Staff: undefined;
     Training: undefined;
-    Team: undefined;
+    Team: { tab: 'Matchday' | 'Bookings' | 'Messages' } | undefined;
     More: undefined;
 };
 
@@ -32,6 +32,8 @@ export type RootRoutes = {
 
     ClubCode: undefined;
     ClubSharing: undefined;
+    Club: undefined;
+    Review: undefined;
 
     Performance: undefined;
     Medical: undefined;

@@ -12,8 +12,10 @@ import PerformanceScreen from '../screens/PerformanceScreen';
 import RecoveryScreen from '../screens/RecoveryScreen';
 import SessionScreen from '../screens/SessionScreen';
 import ClubCodeScreen from '../screens/team/ClubCodeScreen';
+import ClubScreen from '../screens/team/ClubScreen';
 import ClubSetupScreen from '../screens/team/ClubSetupScreen';
 import ClubSharingScreen from '../screens/team/ClubSharingScreen';
+import ReviewScreen from '../screens/team/ReviewScreen';
 import { Stack, stackProps } from './stack';
 import TabNavigator from './TabNavigator';
 
@@ -43,6 +45,8 @@ export default function PlayerNavigator() {
 
             <Stack.Screen name="ClubCode" component={ClubCodeScreen} />
             <Stack.Screen name="ClubSharing" component={ClubSharingScreen} />
+            <Stack.Screen name="Club" component={ClubScreen} />
+            <Stack.Screen name="Review" component={ReviewScreen} />
 
             <Stack.Screen name="Performance" component={PerformanceScreen} />
             <Stack.Screen name="Medical" component={MedicalScreen} />

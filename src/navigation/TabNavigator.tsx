@@ -7,6 +7,7 @@ import HomeScreen from '../screens/HomeScreen';
 import MoreScreen from '../screens/MoreScreen';
 import StaffScreen from '../screens/StaffScreen';
 import TrainingScreen from '../screens/TrainingScreen';
+import TeamScreen from '../screens/team/TeamScreen';
 import { stackProps } from './stack';
 import TabBar from './TabBar';
 
@@ -20,6 +21,7 @@ export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
             <Tabs.Screen name="Home" component={HomeScreen} />
             <Tabs.Screen name="Staff" component={StaffScreen} />
             <Tabs.Screen name="Training" component={TrainingScreen} />
+            <Tabs.Screen name="Team" component={TeamScreen} />
             <Tabs.Screen name="More" component={MoreScreen} />
         </Tabs.Navigator>
     );

@@ -15,6 +15,7 @@ import StaffSummary from './home/StaffSummary';
 import StillOpenCards from './home/StillOpenCards';
 import StorageNotices from './home/StorageNotices';
 import WakeTimeCard from './home/WakeTimeCard';
+import ReviewCard from './team/ReviewCard';
 
 function EachGuarded({ children }: { children: ReactNode }) {
     return Children.map(children, (section) => <Boundary>{section}</Boundary>);
@@ -33,6 +34,7 @@ export default function HomeScreen() {
                 <ImportedWorkoutCard />
                 <BodySection />
                 <StaffSummary />
+                <ReviewCard />
                 <WakeTimeCard />
             </EachGuarded>
         </Screen>

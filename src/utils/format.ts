@@ -24,6 +24,11 @@ export const dayAndMonth: DateFormat = formatter({ day: 'numeric', month: 'short
 export const weekdayLetter: DateFormat = formatter({ weekday: 'narrow' });
 const dateWithYear: DateFormat = formatter({ day: 'numeric', month: 'short', year: 'numeric' });
 
+const monthAndYear = formatter({ month: 'long', year: 'numeric' });
+
+/** `month` is YYYY-MM. */
+export const monthText = (month: string) => monthAndYear(`${month}-01`);
+
 const timeFormat = formatter(
     uses24hourClock === false
         ? { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
