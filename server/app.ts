@@ -40,7 +40,8 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
     app.decorate('db', openDatabase(config.databaseUrl));
     app.addHook('onClose', () => app.db.$client.end());
 
-    await app.register(helmet);
+    // The API serves no pages, and the plugin would build that policy afresh for every request.
+    await app.register(helmet, { contentSecurityPolicy: false });
     await app.register(cors, { origin: config.corsOrigins, methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
     let closing = false;
     app.addHook('preClose', async () => {

@@ -14,7 +14,7 @@ const children = [];
 
 function start(script, settings, ...words) {
     const env = { DATABASE_URL: server.url, PORT: '0', ...settings };
-    const child = spawn(process.execPath, ['--import', 'tsx', `server/${script}.ts`, ...words], { env });
+    const child = spawn(process.execPath, ['--require', 'tsx/cjs', `server/${script}.ts`, ...words], { env });
     children.push(child);
     let output = '';
     for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

@@ -8,12 +8,14 @@ import { authenticate, type Player } from '../auth/player';
 type Parsed<Name extends RouteName, Part extends string> =
     (typeof routes)[Name] extends Record<Part, infer Schema> ? z.output<Schema> : unknown;
 
-export type RouteRequest<Name extends RouteName> = FastifyRequest & {
+type RouteRequest<Name extends RouteName> = FastifyRequest & {
     [Part in 'params' | 'query' | 'body']: Parsed<Name, Part>;
 };
 
-/** A Buffer is the reply already written as JSON, and is sent as it is. */
-export type Answer<Name extends RouteName> = RouteReply<Name> | Buffer;
+/** A reply that PostgreSQL has already written as JSON. Fastify sends a string as it is. */
+export type JsonText = string & z.$brand<'json'>;
+
+type Answer<Name extends RouteName> = RouteReply<Name> | JsonText;
 
 /** A route that anyone may call, or that checks the token by itself. */
 export function openRoute<Name extends RouteName>(

@@ -7,6 +7,7 @@ import type { FastifyRequest } from 'fastify';
 import { CALLER, queryAsPlayer } from '../auth/player';
 import type { Member } from '../club/linkService';
 import { noClub, Refusal, sharingOff } from '../http/refusal';
+import type { JsonText } from '../http/route';
 
 /** The caller and their club, for use in SQL. Both are null, and so match no row, unless every check passed. */
 export const ME = '(select user_id from allowed)';
@@ -42,26 +43,22 @@ function teamQuery<Json>(name: string, { feature, needsSharing }: Checks, work: 
         result as (${work})
         select member.*, (${json})::text as json from member`;
 
-    return async (request: FastifyRequest, values: unknown[]) => {
+    return async (request: FastifyRequest, ...values: unknown[]) => {
         const { player, row } = await queryAsPlayer<Outcome<Json>>(request, { name, text }, values);
         if (!row.club_id) throw noClub();
         if (!row.feature_on) throw new Refusal('feature_off', 'Not turned on by your club');
         if (needsSharing && !row.sharing) throw sharingOff();
-        return { json: row.json, member: { userId: player.userId, clubId: row.club_id } satisfies Member };
+        return { reply: row.json, member: { userId: player.userId, clubId: row.club_id } satisfies Member };
     };
 }
 
 /** A `select` whose rows are the reply. Its values start at `$2`. */
 export function teamList(name: string, checks: Checks, select: string) {
-    const run = teamQuery<string>(name, checks, select, 'array_to_json(array(select result from result))');
-    return async (request: FastifyRequest, ...values: unknown[]) => Buffer.from((await run(request, values)).json);
+    const run = teamQuery<JsonText>(name, checks, select, 'array_to_json(array(select result from result))');
+    return async (request: FastifyRequest, ...values: unknown[]) => (await run(request, ...values)).reply;
 }
 
 /** A statement that returns one row, the `reply`. There is no reply if it matched nothing. */
 export function teamRow(name: string, checks: Checks, statement: string) {
-    const run = teamQuery<string | null>(name, checks, statement, 'select row_to_json(result) from result');
-    return async (request: FastifyRequest, ...values: unknown[]) => {
-        const { json, member } = await run(request, values);
-        return { reply: json === null ? undefined : Buffer.from(json), member };
-    };
+    return teamQuery<JsonText | null>(name, checks, statement, 'select row_to_json(result) from result');
 }
