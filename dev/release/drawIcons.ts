@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-const PAGE_COLOUR = '#141B20';
+import { colours } from '../../src/theme/tokens';
+
 const ASSETS = path.join(__dirname, '../../assets');
 
 interface Icon {
@@ -39,8 +40,8 @@ async function draw(file: string, { size, scale, style }: Icon) {
         .toBuffer();
     const image = {
         // The App Store refuses an icon with an alpha channel.
-        square: () => sharp(input).flatten({ background: PAGE_COLOUR }),
-        rounded: () => sharp(fill(size, PAGE_COLOUR, size * 0.22)).composite([{ input }]),
+        square: () => sharp(input).flatten({ background: colours.page }),
+        rounded: () => sharp(fill(size, colours.page, size * 0.22)).composite([{ input }]),
         clear: () => sharp(input),
         silhouette: () => sharp(fill(size, 'white')).composite([{ input, blend: 'dest-in' }]),
     }[style]();

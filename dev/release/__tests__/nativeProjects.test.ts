@@ -7,6 +7,7 @@ import plist from '@expo/plist';
 import { XML } from 'expo/config-plugins';
 
 import { packages } from '../../../package-lock.json';
+import { colours } from '../../../src/theme/tokens';
 import { REPOSITORY, runExpo } from '../runExpo';
 
 let copy;
@@ -140,9 +141,9 @@ describe('Android', () => {
         expect((await application()).activity[0].$['android:screenOrientation']).toBe('portrait');
         const { resources } = await read('res/values/colors.xml');
         expect(Object.fromEntries(resources.color.map(({ $, _ }) => [$.name, _]))).toMatchObject({
-            iconBackground: '#141B20',
-            splashscreen_background: '#141B20',
-            activityBackground: '#141B20',
+            iconBackground: colours.page,
+            splashscreen_background: colours.page,
+            activityBackground: colours.page,
         });
     });
 });
