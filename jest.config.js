@@ -23,6 +23,9 @@ module.exports = {
         {
             displayName: 'native',
             preset: 'jest-expo',
+            resolver: 'react-native-worklets/jest/resolver.js',
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            setupFilesAfterEnv: ['./src/screens/__tests__/nativeHalves.ts'],
             testMatch: ['**/__tests__/**/*.test.tsx'],
             transformIgnorePatterns: [`/node_modules/(?!${nativePackages.join('|')})`],
         },

@@ -80,6 +80,17 @@ export class Phone {
         await expect(ring.or(this.text(new RegExp(`^Readiness ${score}$`)))).toBeVisible();
     }
 
+    /** A region on the figure that is showing, or its "hatch" or "outline". */
+    shape(name: string) {
+        return this.page.getByTestId(name).filter({ visible: true });
+    }
+
+    async logNight(hours: string) {
+        await this.tap('Log last night');
+        await this.field('Hours').fill(hours);
+        await this.tap('Save');
+    }
+
     openBodyMap() {
         return this.tap(/Open the body map/);
     }
@@ -125,6 +136,10 @@ export class Phone {
 
     reminders() {
         return this.page.evaluate(() => JSON.parse(localStorage.getItem('preview/reminders') ?? '{}'));
+    }
+
+    async expectReminders(...times: string[]) {
+        await expect.poll(async () => (await this.reminders()).pending?.map(({ time }) => time)).toEqual(times);
     }
 
     /** Cuts the app off from the server while still letting the page reload, as on a phone with no signal. */

@@ -8,10 +8,16 @@ import { type BodyPart, type RegionId, regionOf } from '../../contract/regions';
 import type { BodyView } from '../models/body';
 import type { Figure } from '../models/profile';
 
+export interface Outline {
+    region: RegionId;
+    path: string;
+    hair: boolean;
+}
+
 export interface Drawing {
     /** Twice as tall as it is wide. */
     box: { x: number; y: number; width: number; height: number };
-    shapes: { region: RegionId; path: string }[];
+    shapes: Outline[];
 }
 
 const BOTH_VIEWS = {
@@ -65,7 +71,7 @@ interface Source {
 }
 
 function drawingOf(view: BodyView, { muscles, x, y, width, tendons }: Source): Drawing {
-    const shapes = new Map<string, Drawing['shapes'][number]>();
+    const shapes = new Map<string, Outline>();
     for (const { slug = '', path: sides = {} } of muscles) {
         for (const [screenSide, paths] of Object.entries(sides)) {
             // The drawings' "left" is the screen's, which from the front is the player's right.
@@ -76,9 +82,10 @@ function drawingOf(view: BodyView, { muscles, x, y, width, tendons }: Source): D
                 if (!part) return;
                 const region = regionOf(part, side);
                 // Hair overlaps the face, so it stays a shape of its own.
-                const key = slug === 'hair' ? slug : region;
+                const hair = slug === 'hair';
+                const key = hair ? slug : region;
                 const fromOrigin = path.startsWith('m') ? `M0 0${path}` : path;
-                shapes.set(key, { region, path: (shapes.get(key)?.path ?? '') + fromOrigin });
+                shapes.set(key, { region, hair, path: (shapes.get(key)?.path ?? '') + fromOrigin });
             });
         }
     }

@@ -5,7 +5,8 @@ import { useStore } from 'zustand';
 import { errorText } from '../models/errors';
 import { useApp } from './useApp';
 
-const SHOWN_MS = 8000;
+const TO_READ_MS = 3000;
+const TO_ACT_MS = 8000;
 
 export function useToast() {
     return useApp().toast.getState().show;
@@ -16,7 +17,7 @@ export function useCurrentToast() {
 
     useEffect(() => {
         if (!message) return;
-        const timer = setTimeout(() => show(undefined), SHOWN_MS);
+        const timer = setTimeout(() => show(undefined), message.undo || message.failure ? TO_ACT_MS : TO_READ_MS);
         return () => clearTimeout(timer);
     }, [message, show]);
 

@@ -58,12 +58,12 @@ export function regionAt(
     const x = box.x + box.width / 2 + (tap.x - frame.width / 2) / scale;
     const y = box.y + box.height / 2 + (tap.y - frame.height / 2) / scale;
 
-    let nearest: { region?: RegionId; distance: number } = { distance: REACH / scale };
+    let nearest: { region?: RegionId; squared: number } = { squared: (REACH / scale) ** 2 };
     for (const { region, ring } of outlinesOf(drawing)) {
         if (isInside([x, y], ring)) return region;
         for (const point of ring) {
-            const distance = Math.hypot(point[0] - x, point[1] - y);
-            if (distance < nearest.distance) nearest = { region, distance };
+            const squared = (point[0] - x) ** 2 + (point[1] - y) ** 2;
+            if (squared < nearest.squared) nearest = { region, squared };
         }
     }
     return nearest.region;

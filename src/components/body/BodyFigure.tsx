@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { RegionId } from '../../../contract/regions';
-import type { Drawing } from '../../data/figures';
+import type { Drawing, Outline } from '../../data/figures';
 import type { BodyState, RegionState } from '../../rules/muscles';
 import { colours } from '../../theme/tokens';
 import Hatches, { hatchFill } from './Hatches';
@@ -17,33 +17,44 @@ export interface FigureProps {
     small?: boolean;
 }
 
-interface ShapeProps extends RegionState {
-    region: RegionId;
-    path: string;
+interface ShapeProps extends RegionState, Outline {
     picked: boolean;
     hatchId: string;
     line: number;
 }
 
-const Shape = memo(function Shape({ region, path, status, hatched, outlined, picked, hatchId, line }: ShapeProps) {
+const Shape = memo(function Shape({
+    region,
+    path,
+    hair,
+    status,
+    hatched,
+    outlined,
+    picked,
+    hatchId,
+    line,
+}: ShapeProps) {
+    // The outline goes underneath, so that it takes none of a thin muscle's colour.
     return (
         <>
+            {outlined && (
+                <Path
+                    testID={`${region} outline`}
+                    d={path}
+                    stroke={colours.text}
+                    strokeWidth={2 * line}
+                    strokeLinejoin="round"
+                />
+            )}
             <Path
                 testID={region}
                 d={path}
                 fill={colours[picked ? 'text' : status]}
-                stroke={region === 'head' ? colours.page : undefined}
-                strokeWidth={line / 2}
+                stroke={hair ? colours.page : undefined}
+                strokeWidth={2}
             />
-            {!picked && (hatched || outlined) && (
-                <Path
-                    testID={`${region} mark`}
-                    d={path}
-                    fill={hatched ? hatchFill(hatchId, status === 'pain') : 'none'}
-                    stroke={outlined ? colours.text : 'none'}
-                    strokeWidth={line}
-                    strokeLinejoin="round"
-                />
+            {hatched && !picked && (
+                <Path testID={`${region} hatch`} d={path} fill={hatchFill(hatchId, status === 'pain')} />
             )}
         </>
     );
@@ -54,7 +65,7 @@ export default function BodyFigure({ drawing: { box, shapes }, body, picked, sma
     return (
         <View aria-hidden style={styles.fill}>
             <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
-                <Hatches id={hatchId} size={small ? 32 : 20} />
+                <Hatches id={hatchId} size={small ? 34 : 22} />
                 {shapes.map((shape, index) => (
                     <Shape
                         key={index}

@@ -15,10 +15,10 @@ export default function Hatches({ id, size }: { id: string; size: number }) {
     return (
         <Defs>
             <Pattern id={`${id}sore`} patternUnits="userSpaceOnUse" width={size} height={size}>
-                <Path d={rising} stroke={colours.page} strokeWidth={size * 0.26} />
+                <Path d={rising} stroke={colours.page} strokeWidth={size * 0.22} />
             </Pattern>
             <Pattern id={`${id}pain`} patternUnits="userSpaceOnUse" width={size} height={size}>
-                <Path d={rising + falling} stroke={colours.page} strokeWidth={size * 0.14} />
+                <Path d={rising + falling} stroke={colours.page} strokeWidth={size * 0.11} />
             </Pattern>
         </Defs>
     );

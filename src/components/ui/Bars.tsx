@@ -19,8 +19,6 @@ interface Props {
 }
 
 const HEIGHT = 128;
-/** The library draws this much room above the tallest bar. */
-const HEADROOM = 10;
 const BAR_SHARE = 0.68;
 const STUB = 3;
 
@@ -42,7 +40,7 @@ export default function Bars({ values, labels, guide, tone = 'accent', spoken }:
             style={styles.chart}
             onLayout={(event) => setWidth((known) => event.nativeEvent.layout.width || known)}
         >
-            <View style={styles.plot}>
+            <View style={[styles.plot, { paddingLeft: (slot * (1 - BAR_SHARE)) / 2 }]}>
                 {width > 0 && (
                     <BarChart
                         data={data}
@@ -52,7 +50,7 @@ export default function Bars({ values, labels, guide, tone = 'accent', spoken }:
                         noOfSections={1}
                         barWidth={slot * BAR_SHARE}
                         spacing={slot * (1 - BAR_SHARE)}
-                        initialSpacing={(slot * (1 - BAR_SHARE)) / 2}
+                        initialSpacing={0}
                         endSpacing={0}
                         barBorderRadius={Math.min(radius.sm, slot / 4)}
                         yAxisExtraHeight={0}
@@ -83,7 +81,7 @@ export default function Bars({ values, labels, guide, tone = 'accent', spoken }:
 
 const styles = StyleSheet.create({
     chart: { gap: space.sm },
-    plot: { height: HEIGHT + HEADROOM, overflow: 'hidden', pointerEvents: 'none' },
+    plot: { height: HEIGHT + 1, overflow: 'hidden', pointerEvents: 'none' },
     // Phones dash only a whole border, so this shows the top edge of one.
     guide: { position: 'absolute', left: 0, right: 0, height: 1, overflow: 'hidden' },
     dashes: { height: 4, borderWidth: 1, borderStyle: 'dashed', borderColor: colours.text },

@@ -29,7 +29,11 @@ export default function Pills<Value extends string>({ label, options, value, onC
                             : { role: 'radio', 'aria-checked': chosen })}
                         disabled={disabled}
                         onPress={() => onChange(option.value)}
-                        style={[styles.pill, tabs && styles.tab, chosen && styles.chosen]}
+                        style={[
+                            styles.pill,
+                            tabs && [styles.tab, { minWidth: `${96 / options.length}%` }],
+                            chosen && styles.chosen,
+                        ]}
                     >
                         <Text variant="control" tone={chosen ? 'page' : 'text'} centred>
                             {option.label}

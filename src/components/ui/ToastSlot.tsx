@@ -14,5 +14,5 @@ export default function ToastSlot() {
 }
 
 const styles = StyleSheet.create({
-    slot: { position: 'absolute', left: space.md, right: space.md, bottom: space.xs },
+    slot: { position: 'absolute', left: space.md, right: space.md, bottom: space.sm },
 });

@@ -64,5 +64,5 @@ export default function FeelSheet({ region, mark, pain, recovering, onPain, onCl
 
 const styles = StyleSheet.create({
     feels: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.xs },
-    feel: { flexGrow: 1, minWidth: '30%', paddingHorizontal: space.sm },
+    feel: { flexGrow: 1, minWidth: '31%', paddingHorizontal: space.sm },
 });

@@ -1,0 +1,63 @@
+import { expect, test } from './support/fixtures';
+
+test('at midnight with the app open, stiffness ends and Home asks about what is still open', async ({
+    phone,
+    page,
+}) => {
+    await page.clock.install({ time: '2027-01-07T23:50:00Z' });
+    await phone.startEmpty();
+    await phone.logNight('8');
+    await phone.mark('Back', 'Neck', 'Stiff');
+    await phone.mark('Back', 'Left calf', 'Sore');
+    await phone.expectScore(35);
+
+    await page.clock.fastForward('11:00');
+    await expect(phone.text('Friday 8 Jan')).toBeVisible();
+    await expect(phone.text('Log data to get a score')).toBeVisible();
+    await expect(phone.button('Yesterday: score 35')).toBeVisible();
+    await expect(phone.shape('leftCalf hatch')).toBeVisible();
+    await expect(phone.shape('leftCalf outline')).toBeHidden();
+
+    await phone.logNight('8');
+    await phone.expectScore(40);
+    await phone.tap('Better now: left calf');
+    await phone.expectScore(50);
+    await phone.tap('Undo');
+    await phone.tap('Still sore: left calf');
+    await expect(phone.shape('leftCalf outline')).toBeVisible();
+    await expect(phone.text('Still sore?')).toBeHidden();
+});
+
+test('after weeks unopened, soreness has lapsed and pain has not', async ({ phone, page }) => {
+    await page.clock.install({ time: '2027-01-07T09:00:00Z' });
+    await phone.startEmpty();
+    await phone.mark('Back', 'Left calf', 'Sore');
+    await phone.openBodyMap();
+    await phone.logPain('Lower back', 'Ache', 3);
+    await phone.tap('Done');
+    await phone.tap('Go back');
+
+    await phone.comeBack('2027-05-01T09:00:00Z');
+    await phone.logNight('8');
+    await phone.expectScore(40);
+    await expect(phone.text('Still sore?')).toBeHidden();
+    await phone.tap('Better now: lower back');
+    await phone.expectScore(50);
+});
+
+test('on the 23-hour day of a clock change, the date turns at local midnight and the reminder holds its time', async ({
+    phone,
+    page,
+}) => {
+    await page.clock.install({ time: '2027-03-28T00:10:00Z' });
+    await phone.startEmpty();
+    await phone.logNight('8');
+    await phone.tap('Turn on reminder');
+
+    await page.clock.fastForward('22:40:00');
+    await expect(phone.text('Sunday 28 Mar')).toBeVisible();
+    await page.clock.fastForward('15:00');
+    await expect(phone.text('Monday 29 Mar')).toBeVisible();
+    await expect(phone.button('Yesterday: score 50')).toBeVisible();
+    await phone.expectReminders('22:30');
+});

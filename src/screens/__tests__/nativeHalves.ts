@@ -1,0 +1,11 @@
+// Stand-ins for the libraries' native halves. The app's services are handed in by renderApp.
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock(
+    'react-native-safe-area-context',
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+
+setUpTests();
