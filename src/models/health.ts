@@ -41,8 +41,10 @@ export interface ValueSample extends Sample {
     value: number;
 }
 
+export const HRV_METRICS = ['sdnn', 'rmssd'] as const;
+
 export interface HrvSample extends ValueSample {
-    metric: 'sdnn' | 'rmssd';
+    metric: (typeof HRV_METRICS)[number];
 }
 
 /** The store's own total, which counts a step once even if phone and watch both saw it. */

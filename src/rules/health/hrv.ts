@@ -1,55 +1,73 @@
 /** Picks one HRV figure a day without ever mixing sources or metrics, whose scales differ. */
 import { isValidReading } from '../../data/readings';
-import type { HrvSample } from '../../models/health';
+import { HRV_METRICS, type HrvSample } from '../../models/health';
 import type { HealthDay } from '../../models/healthDay';
 import type { DayRange, HrvDays } from '../../models/healthLog';
 import type { LocalDate } from '../../models/time';
 import { HOUR_MS, shiftDate } from '../../utils/dates';
 import { median } from '../../utils/numbers';
 import { datesIn, inRange, REREAD_DAYS } from './ranges';
-import { byStart, DAY_MS, groupBy, wallDate, wallTime } from './samples';
+import { byStart, groupBy, wallTime } from './samples';
 import type { Night } from './sleep';
 
 const COMPARED_DAYS = 28;
+const WIDEST_OFFSET_MS = 18 * HOUR_MS;
 
 /** Each source's figure for each date. A source here is one writer and one metric. */
 type HrvFigures = Map<string, Map<LocalDate, number>>;
 
-function figuresOfOneSource(samples: HrvSample[], nights: readonly Night[]): Map<LocalDate, number> {
-    const beforeNoon = groupBy(samples, (sample) => Math.floor(wallTime(sample.start, sample) / (DAY_MS / 2)));
-    const readings = new Map<LocalDate, HrvSample[]>();
-    for (const [halfDay, group] of beforeNoon) {
-        if (halfDay % 2 === 0) readings.set(wallDate((halfDay / 2) * DAY_MS), group);
-    }
+/** The valid readings of each source, oldest first. */
+function bySource(samples: readonly HrvSample[]): [string, HrvSample[]][] {
+    return HRV_METRICS.flatMap((metric) => {
+        const valid = samples.filter((sample) => sample.metric === metric && isValidReading('hrvMs', sample.value));
+        return [...groupBy(valid, (sample) => sample.source)].map(([writer, group]): [string, HrvSample[]] => [
+            `${metric}:${writer}`,
+            group.sort(byStart),
+        ]);
+    });
+}
 
-    samples.sort(byStart);
-    let from = 0;
-    for (const night of nights) {
-        while ((samples[from]?.end ?? Infinity) < night.start) from++;
-        let to = from;
-        while ((samples[to]?.start ?? Infinity) <= night.end + HOUR_MS) to++;
-        if (to > from) readings.set(night.date, samples.slice(from, to));
+function countBefore(sorted: readonly HrvSample[], instant: number): number {
+    let [low, high] = [0, sorted.length];
+    while (low < high) {
+        const middle = Math.floor((low + high) / 2);
+        if ((sorted[middle]?.start ?? Infinity) < instant) low = middle + 1;
+        else high = middle;
     }
+    return low;
+}
 
-    const figures = new Map<LocalDate, number>();
-    for (const [date, group] of readings) {
-        const middle = median(group.map((sample) => sample.value));
-        if (middle !== undefined) figures.set(date, Math.round(middle * 10) / 10);
-    }
-    return figures;
+function takenBetween(sorted: readonly HrvSample[], first: number, last: number): HrvSample[] {
+    return sorted.slice(countBefore(sorted, first), countBefore(sorted, last + 1));
+}
+
+function beforeNoon(sorted: readonly HrvSample[], date: LocalDate): HrvSample[] {
+    const midnight = Date.parse(`${date}T00:00:00Z`);
+    const noon = midnight + 12 * HOUR_MS;
+    return takenBetween(sorted, midnight - WIDEST_OFFSET_MS, noon + WIDEST_OFFSET_MS).filter((sample) => {
+        const wall = wallTime(sample.start, sample);
+        return wall >= midnight && wall < noon;
+    });
 }
 
 /** The median from falling asleep to an hour after waking or, failing that, of the readings before noon. */
-function figuresFrom(samples: readonly HrvSample[], nights: readonly Night[]): HrvFigures {
-    const valid = samples.filter((sample) => isValidReading('hrvMs', sample.value));
-    const inOrder = [...nights].sort(byStart);
-    const figures: HrvFigures = new Map();
-    for (const [writer, written] of groupBy(valid, (sample) => sample.source)) {
-        for (const [metric, group] of groupBy(written, (sample) => sample.metric)) {
-            figures.set(`${metric}:${writer}`, figuresOfOneSource(group, inOrder));
+function figuresFrom(samples: readonly HrvSample[], nights: readonly Night[], dates: readonly LocalDate[]): HrvFigures {
+    const nightOn = new Map(nights.map((night) => [night.date, night]));
+
+    function figuresOf(sorted: readonly HrvSample[]) {
+        const figures = new Map<LocalDate, number>();
+        for (const date of dates) {
+            const night = nightOn.get(date);
+            const overnight = night ? takenBetween(sorted, night.start, night.end + HOUR_MS) : [];
+            const middle = median(
+                (overnight.length > 0 ? overnight : beforeNoon(sorted, date)).map(({ value }) => value),
+            );
+            if (middle !== undefined) figures.set(date, Math.round(middle * 10) / 10);
         }
+        return figures;
     }
-    return figures;
+
+    return new Map(bySource(samples).map(([source, sorted]) => [source, figuresOf(sorted)]));
 }
 
 /** What earlier reads knew, since one read rarely spans the days that decide between sources. */
@@ -61,21 +79,22 @@ interface HrvHistory {
 
 /** Each day's figure from the source with the most days in the 28 up to it, and `hrvDays` brought up to date. */
 export function pickHrv(samples: readonly HrvSample[], nights: readonly Night[], range: DayRange, history: HrvHistory) {
-    const figures = figuresFrom(samples, nights);
+    const calendar = datesIn({ first: shiftDate(range.first, 1 - COMPARED_DAYS), last: range.last });
+    const wanted = calendar.slice(COMPARED_DAYS - 1);
+    const figures = figuresFrom(samples, nights, wanted);
     const sources = [...new Set([...Object.keys(history.hrvDays), ...figures.keys()])].sort();
     const tallies = sources
         .map((source) => ({
             source,
             dates: new Set([
                 ...(history.hrvDays[source] ?? []).filter((date) => !inRange(date, range)),
-                ...[...(figures.get(source)?.keys() ?? [])].filter((date) => inRange(date, range)),
+                ...(figures.get(source)?.keys() ?? []),
             ]),
         }))
         .sort((a, b) => b.dates.size - a.dates.size);
 
-    const calendar = datesIn({ first: shiftDate(range.first, 1 - COMPARED_DAYS), last: range.last });
     const days: HealthDay[] = [];
-    calendar.slice(COMPARED_DAYS - 1).forEach((date, index) => {
+    wanted.forEach((date, index) => {
         const compared = calendar.slice(index, index + COMPARED_DAYS);
         const holder = days[days.length - 1]?.hrvSource ?? history.lastSource;
         const [winner] = tallies

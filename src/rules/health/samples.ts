@@ -1,9 +1,7 @@
 /** What every kind of raw sample needs: grouping, overlap and the clock that it was recorded by. */
 import type { Sample, Span } from '../../models/health';
 import type { LocalDate } from '../../models/time';
-import { HOUR_MS, MINUTE_MS } from '../../utils/dates';
-
-export const DAY_MS = 24 * HOUR_MS;
+import { MINUTE_MS } from '../../utils/dates';
 
 export const byStart = (a: Span, b: Span) => a.start - b.start;
 export const lengthOf = (span: Span) => span.end - span.start;
