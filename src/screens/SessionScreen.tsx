@@ -1,15 +1,16 @@
 /** Adds a workout by hand, or corrects one. */
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import DayPicker from '../components/training/DayPicker';
+import Labelled from '../components/training/Labelled';
 import TypePicker from '../components/training/TypePicker';
 import Button from '../components/ui/Button';
 import Field from '../components/ui/Field';
-import Problem from '../components/ui/Problem';
-import Section from '../components/ui/Section';
 import TenPills from '../components/ui/TenPills';
 import Text from '../components/ui/Text';
+import { useSettled } from '../components/ui/useSettled';
 import { useAction } from '../hooks/useAction';
 import { useToday } from '../hooks/useClock';
 import { useSessionForm } from '../hooks/useSessionForm';
@@ -20,6 +21,7 @@ import FormScreen from './parts/FormScreen';
 export default function SessionScreen({ route }: ScreenProps<'Session'>) {
     const session = route.params?.session;
     const today = useToday();
+    const settled = useSettled();
     const { form, likelyTypes, remove } = useSessionForm(session);
     const [deleted, setDeleted] = useState(false);
     const erase = useAction(() => remove().then(() => setDeleted(true)));
@@ -29,25 +31,30 @@ export default function SessionScreen({ route }: ScreenProps<'Session'>) {
     const date = useController({ control, name: 'date' });
     const rpe = useController({ control, name: 'rpe' });
 
+    function submit() {
+        // The keypad covers the effort pills, and would hide their error.
+        Keyboard.dismiss();
+        form.submit();
+    }
+
     return (
         <FormScreen
             title={session ? 'Edit workout' : 'Add a workout'}
-            form={form}
+            form={{ ...form, submit }}
             submitLabel="Save"
+            disabled={!settled}
             finished={deleted}
         >
-            <Section title="Type">
+            <Labelled label="Type" problem={type.fieldState.error?.message}>
                 <TypePicker likely={likelyTypes} value={type.field.value} onChange={type.field.onChange} />
-                <Problem message={type.fieldState.error?.message} />
-            </Section>
-            <Section title="Date">
+            </Labelled>
+            <Labelled label="Date" problem={date.fieldState.error?.message}>
                 {session?.source === 'health' ? (
-                    <Text>{dayText(session.date, today)}, as your device recorded it</Text>
+                    <Text tone="soft">{dayText(session.date, today)}, as your device recorded it</Text>
                 ) : (
                     <DayPicker today={today} value={date.field.value} onChange={date.field.onChange} />
                 )}
-                <Problem message={date.fieldState.error?.message} />
-            </Section>
+            </Labelled>
             <Field
                 control={control}
                 name="minutes"
@@ -56,17 +63,31 @@ export default function SessionScreen({ route }: ScreenProps<'Session'>) {
                 returnKeyType="done"
                 selectTextOnFocus
             />
-            <Section title={session?.rpeFrom === 'estimate' ? 'Effort (RPE), estimated' : 'Effort (RPE)'}>
-                <Problem message={rpe.fieldState.error?.message} />
+            <Labelled
+                label={
+                    session?.rpeFrom === 'estimate' && !rpe.fieldState.isDirty
+                        ? 'Effort (RPE), estimated'
+                        : 'Effort (RPE)'
+                }
+                problem={rpe.fieldState.error?.message}
+            >
                 <TenPills
                     label="Effort"
                     ends={['very easy', 'all out']}
                     value={rpe.field.value}
+                    disabled={!settled}
                     onChange={rpe.field.onChange}
                 />
-            </Section>
+            </Labelled>
             {session && (
-                <Button kind="text" tone="amber" icon="trash-can-outline" label="Delete workout" onPress={erase.run} />
+                <Button
+                    kind="text"
+                    tone="amber"
+                    icon="trash-can-outline"
+                    label="Delete workout"
+                    disabled={!settled}
+                    onPress={erase.run}
+                />
             )}
         </FormScreen>
     );

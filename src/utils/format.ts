@@ -1,11 +1,15 @@
 /** Dates, times and numbers as the phone's locale writes them. */
+import type { Day } from 'date-fns';
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { ClockTime, LocalDate } from '../models/time';
 import { clockOf, dateOf, daysBetween } from './dates';
 
 const locale = getLocales()[0].languageTag;
-const { uses24hourClock } = getCalendars()[0];
+const { uses24hourClock, firstWeekday } = getCalendars()[0];
+
+/** From 0 for Sunday, where the phone counts from 1. Monday if it does not say. */
+export const weekStartsOn = ((firstWeekday ?? 2) - 1) as Day;
 
 // A formatter keeps the zone that it was made in, so each is given wall-clock values as UTC and survives travel.
 function formatter(options: Intl.DateTimeFormatOptions) {

@@ -1,5 +1,6 @@
 /** Today or yesterday in one tap, or any earlier day from a calendar. */
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { LocalDate } from '../../models/time';
 import { shiftDate } from '../../utils/dates';
@@ -22,6 +23,11 @@ export default function DayPicker({ today, value, onChange }: Props) {
         { value: 'earlier', label: earlier ? dayText(value, today) : 'Earlier…' },
     ];
 
+    function openCalendar() {
+        Keyboard.dismiss();
+        setPicking(true);
+    }
+
     function pick(date: LocalDate) {
         onChange(date);
         setPicking(false);
@@ -33,9 +39,9 @@ export default function DayPicker({ today, value, onChange }: Props) {
                 label="Date"
                 options={options}
                 value={earlier ? 'earlier' : value}
-                onChange={(choice) => (choice === 'earlier' ? setPicking(true) : onChange(choice))}
+                onChange={(choice) => (choice === 'earlier' ? openCalendar() : onChange(choice))}
             />
-            {picking && <CalendarSheet value={value} latest={today} onPick={pick} onClose={() => setPicking(false)} />}
+            {picking && <CalendarSheet value={value} today={today} onPick={pick} onClose={() => setPicking(false)} />}
         </>
     );
 }
