@@ -40,7 +40,7 @@ export default function DeletingScreen() {
                 title="Deletion has not finished"
                 text={
                     canKeep
-                        ? 'The server has not confirmed it, so nothing on this phone has been deleted.'
+                        ? 'The server has not confirmed it. This phone is wiped only once it has.'
                         : 'Your account is gone from the server, but some of your data may still be on this phone.'
                 }
             />

@@ -39,7 +39,7 @@ export default function MoreScreen() {
             <Section title="Good to know">
                 <Card>
                     <Line icon="medical-bag" title="Not medical advice" detail={DISCLAIMER} />
-                    <Line icon="cancel" title="No ads" detail="And your data is never sold." />
+                    <Line icon="cancel" title="No ads" detail="Your data is never sold, either." />
                     <Line
                         icon="cloud-off-outline"
                         title="History lives on this phone only"

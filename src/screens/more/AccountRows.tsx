@@ -16,7 +16,7 @@ const QUESTIONS = {
     },
     delete: {
         title: 'Delete your account?',
-        text: 'This erases your account, your messages and all that you shared with your club, frees your bookings, and wipes your history from this phone. It cannot be undone.',
+        text: 'Your account, your history on this phone, your bookings and messages, and all that you shared with your club are erased. This cannot be undone.',
         confirm: 'Delete everything',
     },
 };

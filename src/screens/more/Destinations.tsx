@@ -1,20 +1,27 @@
 /** Each place that the player's data can go, and what goes there as the switches now stand. */
 import Card from '../../components/ui/Card';
 import Line from '../../components/ui/Line';
+import { useClub } from '../../hooks/useClub';
 import { usePlayer, useProfile } from '../../hooks/usePlayer';
-import { useServerQuery } from '../../hooks/useServerQuery';
+import type { Sharing } from '../../models/club';
 
 const NOTHING = 'Nothing is sent.';
+
+const TO_CLUB: Record<Sharing, string> = {
+    on: 'Your name, score, factor points, marked spots, flags, weekly load, bookings and messages. Never notes or raw readings.',
+    off: 'No body data is sent.',
+    elsewhere: 'This phone sends no body data. The club still has what you shared before.',
+    stopping: 'No body data is sent. What you shared is deleted once you are online.',
+};
 
 const toneOf = (receiving: boolean) => (receiving ? 'accent' : 'soft');
 
 export default function Destinations() {
     const { email } = usePlayer().account;
-    const { shareClub, shareConsensus, aiEnabled } = useProfile().profile;
-    const link = useServerQuery('club', {}).data?.link;
-    const toClub = shareClub
-        ? 'Your name, score, factor points, marked spots, flags, weekly load, bookings and messages. Never notes or raw readings.'
-        : 'No body data is sent.';
+    const { shareConsensus, aiEnabled } = useProfile().profile;
+    const { membership, sharing } = useClub();
+    // A club that was left offline stays named until it has let go of the data.
+    const club = membership.link?.club;
 
     return (
         <Card label="Where your data goes">
@@ -28,13 +35,13 @@ export default function Destinations() {
                 icon="server-outline"
                 tone="accent"
                 title="Your account on the server"
-                detail={`Your sign-in${link ? ' and club link' : ''}, as ${email}`}
+                detail={`Your sign-in${club ? ' and club link' : ''}, as ${email}`}
             />
             <Line
                 icon="shield-half-full"
-                tone={toneOf(shareClub)}
-                title={link?.club.name ?? 'Your club'}
-                detail={link === null ? `No club is linked. ${NOTHING}` : toClub}
+                tone={toneOf(sharing !== 'off')}
+                title={club?.name ?? 'Your club'}
+                detail={club ? TO_CLUB[sharing] : NOTHING}
             />
             <Line
                 icon="account-multiple-check-outline"
