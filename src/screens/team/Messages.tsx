@@ -1,6 +1,6 @@
 /** The thread with the club, newest at the bottom. A message counts as read only once it has been in view. */
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, RefreshControl, ScrollView, StyleSheet, View, type ViewToken } from 'react-native';
+import { FlatList, Platform, RefreshControl, ScrollView, StyleSheet, View, type ViewToken } from 'react-native';
 
 import type { ClubLink } from '../../../contract/club';
 import type { Message } from '../../../contract/team';
@@ -34,6 +34,7 @@ interface ThreadProps {
 function Thread({ link, messages, thread: { older, refetch }, sendsReceipts, children }: ThreadProps) {
     const today = useToday();
     const pull = useAction(() => refetch());
+    const puller = <RefreshControl refreshing={pull.busy} tintColor={colours.accent} onRefresh={pull.run} />;
     const [inView, setInView] = useState<string[]>([]);
     const onView = useCallback(
         (view: { viewableItems: ViewToken[] }) => setInView(view.viewableItems.map(({ key }) => key)),
@@ -63,7 +64,8 @@ function Thread({ link, messages, thread: { older, refetch }, sendsReceipts, chi
             viewabilityConfig={SEEN}
             onViewableItemsChanged={onView}
             keyboardShouldPersistTaps="handled"
-            refreshControl={<RefreshControl refreshing={pull.busy} tintColor={colours.accent} onRefresh={pull.run} />}
+            // A browser has no pull, and its wrapper for one would invert the list a second time.
+            refreshControl={Platform.OS === 'web' ? undefined : puller}
             contentContainerStyle={styles.inset}
             ListHeaderComponent={
                 <>

@@ -59,12 +59,20 @@ export function createClubStore(api: PlayerApi, { shelf, profile }: Journal) {
         return (on && known().link) || undefined;
     }
 
+    /** Takes effect on the phone at once, offline too. The next `check` tells the server. */
+    function withdraw(withdrawal: Withdrawal): Promise<void> {
+        return change((before) =>
+            before.withdrawal === 'link' ? before : { ...before, consent: undefined, withdrawal },
+        );
+    }
+
     return {
         membership,
         change,
         check,
         confirm,
         sharedLink,
+        withdraw,
 
         async link(code: string): Promise<ClubLink> {
             await check();
@@ -79,19 +87,22 @@ export function createClubStore(api: PlayerApi, { shelf, profile }: Journal) {
         async share(named: ClubLink, playerName: string): Promise<void> {
             await confirm(named);
             await turns.runExclusive(async () => {
+                // Stored ahead, so that a lost reply cannot leave the server sharing behind a switch that shows off.
+                const wasOff = !known().link?.sharing;
+                if (wasOff) await withdraw('sharing');
                 const link = await api('setSharing', { body: { sharing: true, playerName } });
                 if (!isSameLink(link, named)) {
                     await change(() => ({ link, withdrawal: 'sharing' }));
                     throw linkChanged();
                 }
-                await change((before) => ({ ...before, link, consent: { since: dateOf(Date.now()), sent: [] } }));
-                await setSwitch(true);
+                const consent = { since: dateOf(Date.now()), sent: [] };
+                await change(({ withdrawal, ...rest }) => {
+                    const takenBack = wasOff ? withdrawal === 'link' : withdrawal !== undefined;
+                    return takenBack ? { ...rest, link, withdrawal } : { ...rest, link, consent };
+                });
+                await setSwitch(known().consent !== undefined);
             });
         },
-
-        /** Takes effect on the phone at once, offline too. The next `check` tells the server. */
-        withdraw: (withdrawal: Withdrawal) =>
-            change((before) => (before.withdrawal === 'link' ? before : { ...before, consent: undefined, withdrawal })),
 
         /** Runs `send` only if the server still has this link, and the player is sharing with it from this phone. */
         async whileSharing<Reply>(link: ClubLink, send: () => Promise<Reply>): Promise<Reply> {

@@ -1,4 +1,5 @@
 /** Sends what is waiting for the club: a withdrawal first, then messages, receipts and the days that changed. */
+import type { SharedDay } from '../../../contract/club';
 import type { PlayerApi } from '../../models/api';
 import { liveSessions } from '../../rules/sessions';
 import { sharedDaysOf } from '../../rules/sharedDays';
@@ -31,15 +32,21 @@ async function uploadChangedDays({ api, journal, club }: Parts): Promise<void> {
         body: journal.body.getState().value,
     };
     const week = sharedDaysOf(history, consent.since, dateOf(Date.now()));
-    const days = week.filter((day) => !consent.sent.includes(JSON.stringify(day)));
+    const isSent = (day: SharedDay) => consent.sent.includes(JSON.stringify(day));
+    const days = week.filter((day) => !isSent(day));
     if (days.length === 0) return;
 
+    function noteSent(held: SharedDay[]) {
+        const sent = held.map((day) => JSON.stringify(day));
+        return club.change((known) => ({ ...known, consent: known.consent && { ...known.consent, sent } }));
+    }
     await club.whileSharing(link, async () => {
-        // Consent that was taken back and given again meanwhile starts on a later day.
-        if (club.membership.getState().value.consent !== consent) return;
+        // If the reply is lost, the club may hold either version of these days.
+        await noteSent(week.filter(isSent));
+        // Consent may have been taken back meanwhile, or given again from a later day.
+        if (club.membership.getState().value.consent?.since !== consent.since) return;
         await api('shareDays', { body: { days } });
-        const sent = week.map((day) => JSON.stringify(day));
-        await club.change((known) => (known.consent ? { ...known, consent: { ...consent, sent } } : known));
+        await noteSent(week);
     });
 }
 
