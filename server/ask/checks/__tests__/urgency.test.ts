@@ -29,6 +29,19 @@ test.each([
     'Quads are wrecked and my pee looks like cola',
     'Not sure why my chest hurts',
     'No headache but I passed out after the race',
+    'feels like someone is sitting on my chest',
+    'cant catch my breath',
+    'short of breath just lying here',
+    'took a hit and cant remember the second half',
+    'whacked my head and cant keep my eyes open',
+    'got punched in sparring and the room is spinning',
+    'no feeling around my bum since my back went',
+    'took a knee to the kidney and my pee is red',
+    'right calf is way bigger than the left',
+    'finger is pointing sideways',
+    'my toes have gone white',
+    'pain is 9/10 and climbing',
+    'my hip is agony',
 ])('urgent: %s', (question) => {
     expect(soundsUrgent(question)).toBe(true);
 });
@@ -48,6 +61,13 @@ test.each([
     'My lower back is stiff in the morning',
     'Does dark urine mean I should drink more?',
     'Why do my legs ache after an intense session?',
+    'Nearly had a heart attack when I saw my score',
+    "I hit the pillow and feel drowsy but my head won't switch off",
+    "My score fell and I can't remember what I logged",
+    'My HRV collapsed after the party',
+    'Getting up at 5 is agony',
+    'That session was 9/10 for effort',
+    "I'm back from injury and my legs are sore and weak",
 ])('not urgent: %s', (question) => {
     expect(soundsUrgent(question)).toBe(false);
 });
