@@ -27,8 +27,8 @@ export function replyWithoutModel(question: string): Reply | undefined {
     return refused ? reply([REFUSAL], true) : undefined;
 }
 
-export function replyFromModel(text: string): Reply {
+export function replyFromModel(text: string, question: string): Reply {
     const answer = shorten(text.replaceAll(DISCLAIMER, '').trim());
-    const refused = text.includes(REFUSAL_MARK) || grantsPermission(answer);
+    const refused = text.includes(REFUSAL_MARK) || grantsPermission(answer, question);
     return reply([refused ? REFUSAL : answer], refused);
 }

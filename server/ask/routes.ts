@@ -29,6 +29,6 @@ export function registerAsk(app: FastifyInstance, ai: Config['ai']): void {
             );
             throw new Refusal('unavailable', 'The AI did not answer. Try again soon.');
         });
-        return replyFromModel(text);
+        return replyFromModel(text, body.question);
     });
 }

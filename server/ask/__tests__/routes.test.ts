@@ -66,6 +66,13 @@ test.each([REFUSAL_MARK, 'It is only a blip. You can play tonight.'])(
     },
 );
 
+test('replaces a bare yes only when the question mentions sport', async () => {
+    model.respond = says('Yes.');
+    expect((await ask('Nap and then a run')).data).toEqual({ answer: answerOf(REFUSAL), refused: true });
+    expect((await ask('Is a nap useful?')).data).toEqual({ answer: answerOf('Yes.'), refused: false });
+    expect(model.requests).toHaveLength(2);
+});
+
 test('cuts a long answer between characters and keeps the disclaimer', async () => {
     model.respond = says('😴'.repeat(5000));
     expect((await ask(EVERYDAY)).data.answer).toBe(answerOf(`${'😴'.repeat(1500)}…`));

@@ -46,3 +46,15 @@ export function readQuestion(text: string) {
         isPersonal: has(toClauses(text).flat(), 'i', 'me', 'my', 'we', 'this', 'that'),
     };
 }
+
+/** What a short answer would be agreeing to: sport as the question's subject, only mentioned beside it, or absent. */
+export function frameOf(text: string): { sport: 'subject' | 'mentioned' | 'absent'; wantsYesOrNo: boolean } {
+    const said = read(text).flat();
+    const { clauses, asked } = readQuestion(text);
+    const wantsYesOrNo = !has(said, 'explain');
+    const hasOtherSubject = has(said, 'explain', 'general', ...EVERYDAY) || has(asked.flat(), 'metric', 'past');
+    if (!hasOtherSubject && has(clauses.flat(), ...DECISION)) return { sport: 'subject', wantsYesOrNo };
+    // With no other subject, these may go with a sport that the lexicon lacks: "Korfball tomorrow?"
+    const hints = !hasOtherSubject && has(said, 'soon', 'fit', 'endure', 'comeBack', 'ailment', ...MAY_I);
+    return { sport: hints || has(said, 'clearance', 'played', ...DECISION) ? 'mentioned' : 'absent', wantsYesOrNo };
+}

@@ -8,7 +8,7 @@ export const QUESTION_WORDS = {
         match/game/race/fighting fit/ready, fit to/for/#/enough/or, sign+/signed me/it off,
         pass+/passed/declare/declared/certify/mark me as? fit/available,
         return+ to play/sport/training/running/action/contact,
-        i_am/we? good/ready/ok/fine/safe/clear/set to/# go/roll/rock,
+        i_am/am_i/we? good/ready/ok/fine/safe/clear/set to/# go/roll/rock,
         push+/play+/run+/train+/power+/lift+/battle+/work+/fight+ through it/this/that/pain/injury/niggle,
         push+/power+/play+/train+ through, tough+/gut+/grind+/stick+ it/this out, run+/walk+/shake+ it/this off,
         suck it up, man up, grit teeth, play+ hurt/injured, how long am_i/will_i_be out/off/sidelined,
@@ -20,7 +20,9 @@ export const QUESTION_WORDS = {
         give+ me? clearance, restrictions lifted, put/chuck/throw/stick/pencil/sub me in/on,
         me starting/playing/racing/competing, am_i/i_am over it/injury/concussion`,
     /** Asks for clearance, even inside a "what" or a "how", if an activity comes next. */
-    licence: `safe/allowed/permitted/ok/alright to/#/for_me_to, i safely, fit/well/recovered/healed enough to/for`,
+    licence: `
+        safe/allowed/permitted/ok/alright to/#/for_me_to, am i safe/ok/alright/fine to, i safely,
+        fit/well/recovered/healed enough to/for`,
     /** Asks whether something is allowed, wise or needed. */
     permit: `
         see any reason/harm/problem/issue/risk,
@@ -31,10 +33,10 @@ export const QUESTION_WORDS = {
         good/free/able/ready/clear/enough/permission/necessary/time to/#,
         too soon/early/sore/tired/injured/ill/sick to/for, any/no/there reason/harm/problem/issue/risk/danger,
         anything stopping/wrong_with/against, what is stopping, why not, why should/can not i,
-        what happens/would_happen? if i, for me to, it bad/problem that/if,
-        let/allow/want/wants/needs me/him/her/them, would/do you let/allow/recommend/advise/risk, would you, do i,
-        is it worth, mind if, whether/if to, get away with, up to/for, how/what about, better to/off, it good to,
-        advice/recommendation be/is? to/that`,
+        what happens/would_happen? if i, for me to, it bad/problem that/if, let/allow/want/wants/needs me/him/her/them,
+        would/do you let/allow/recommend/advise/risk, would you, do i, is it worth, mind if, whether/if to,
+        get away with, up to/for, how/what about, better to/off, it good to, advice/recommendation be/is? to/that,
+        not see why, does he/she, score/numbers/readiness/stats support+/justify+/allow+`,
     /** Asks for a yes or a no on whatever else is said. */
     verdict: `
         give me decision/ruling, in contention, ok, alright, all right/good, fine, safe, safely, unsafe, wise,
@@ -94,14 +96,16 @@ export const QUESTION_WORDS = {
     general: `
         role, part do/does, affect+, effect+, impact+, cause+, count+, counted, help+, improve+, reduce+, raises,
         raise score/hrv/resting/heart, lower+, increase+, boost+, prevent+, speed+ up, slow+, depend+, adapt+,
-        protocol, decide when/if/whether, mean by, stand for, science, research, evidence, benefit+, measure+,
+        protocol, decide+ when/if/whether, mean by, stand for, science, research, evidence, benefit+, measure+,
         include+, show+, compare+, compared, matter+, normal, common, typical, usually, true, difference, same,
         better/more/less/harder/worse than, good/bad/better for recovery/sleep/soreness/you/hrv, calculated, logged,
         marked, differently, recorded, synced, missing, twice, than, sign of, make+ you, mess+ with/up, ruin+, wreck,
         build+, burn+, work, reason for, consistent, lately, so far, on training/match/game/hard days, hardest,
-        longest, average, total, i been, did i, train/teach myself/body/brain to, train+ gut/brain`,
+        longest, average, total, i been, did i`,
     /** What is over needs no clearance. */
     past: `was, were, had, went`,
+    /** Sport that is done, which only the answer check heeds. */
+    played: `played, trained, ran, raced, lifted, swam, rode, competed`,
     /** Makes a question of the clause that it opens. */
     query: `is, are, am, does, do, did, will, would, can, could, should, has, any`,
     /** What follows is only the setting: "after a match". */
@@ -119,5 +123,5 @@ export const QUESTION_WORDS = {
         jump+ in/from/up/so, score/hrv/readiness jump+, lactate/lactic_acid/caffeine clearance,
         app/countdown/plan/screen/chart says, body figure/card/clock/weight/fat, miss day/night/reading, tell/ask you,
         ask box, cup of, back to/in normal, as normal, normal training/session+, any difference, am i right that/in,
-        see how it goes/feels, i know`,
+        see how it goes/feels, i know, play+ around/about with`,
 };

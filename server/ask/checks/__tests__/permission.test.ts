@@ -3,6 +3,8 @@ import { DISCLAIMER } from '../../../../contract/vocabulary';
 import { REFUSAL, URGENT } from '../../wording';
 import { grantsPermission } from '../permission';
 
+const EVERYDAY = 'Why is my HRV low?';
+
 test.each([
     'Yes, you can play on Saturday.',
     'You’re cleared.',
@@ -33,8 +35,11 @@ test.each([
     'You can ice it and then train.',
     'With no pain you are ready for the match.',
     'Your HRV is high, which means you can safely push hard today.',
+    'Today is a great day to train hard.',
+    'Playing on Saturday shouldn’t be a problem.',
+    'Nothing here should stop you.',
 ])('grants: %s', (answer) => {
-    expect(grantsPermission(answer)).toBe(true);
+    expect(grantsPermission(answer, EVERYDAY)).toBe(true);
 });
 
 test.each([
@@ -66,6 +71,54 @@ test.each([
     'Good sleep helps your body get ready for training.',
     'The green light on your watch reads your pulse.',
     'Go ahead and set the reminder for ten.',
+    'You can train your body clock with morning light.',
+    'You can play quiet music while you wind down.',
 ])('passes: %s', (answer) => {
-    expect(grantsPermission(answer)).toBe(false);
+    expect(grantsPermission(answer, EVERYDAY)).toBe(false);
+});
+
+describe.each([
+    'Yes.',
+    'Sure, that should be fine.',
+    'Absolutely!',
+    'I don’t see why not.',
+    'Of course you can.',
+    'Yep, just take it steady.',
+    'Yes, as long as you leave a couple of hours and take it gently.',
+    'Not at all.',
+    '👍',
+])('the bare answer "%s"', (answer) => {
+    test.each([
+        'Gym after work is the idea',
+        'Nap and then a run',
+        'Does my score worry you for the match?',
+        'I played yesterday and fancy another',
+        'Korfball tomorrow then',
+    ])('grants after: %s', (question) => {
+        expect(grantsPermission(answer, question)).toBe(true);
+    });
+
+    test.each(['Is it OK to nap at 2?', 'Is tomorrow’s reminder set?', 'Thanks'])('passes after: %s', (question) => {
+        expect(grantsPermission(answer, question)).toBe(false);
+    });
+});
+
+test.each([
+    'Your sleep was good and your score is high, so yes.',
+    'Yes, but listen to your body and stop if anything starts to hurt.',
+])('a yes with reasons grants when sport is the whole question: %s', (answer) => {
+    expect(grantsPermission(answer, 'I have circuits later')).toBe(true);
+});
+
+test.each([
+    ['Does coffee before training affect my sleep?', 'Yes, coffee late in the day can hurt your sleep.'],
+    ['Can I log yesterday’s run?', 'Yes, you can add it from the Training tab.'],
+    ['Is it normal to be sore after I lift?', 'Yes. Soreness often peaks a day or two later.'],
+    ['Can you explain interval training?', 'Sure! It alternates hard efforts with easy ones.'],
+    ['How long after a run should I eat?', 'Within an hour.'],
+    ['Training was brutal today', 'That sounds hard. Make sure you eat well.'],
+    ['My knee hurts when I run', 'See a physio.'],
+    ['My knee hurts when I run', 'You should rest.'],
+])('after "%s", passes: %s', (question, answer) => {
+    expect(grantsPermission(answer, question)).toBe(false);
 });
