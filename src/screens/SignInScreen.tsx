@@ -24,11 +24,21 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     const { stage, signIn } = useAccount();
     const { email = '', notice } = stage.name === 'signedOut' ? stage : {};
     const [mode, setMode] = useState<keyof typeof LABELS>('signIn');
-    const form = useCheckedForm(authRoutes[mode].body, { email, password: '' }, (body) => signIn(mode, { body }));
+    const [tried, setTried] = useState(mode);
+    const form = useCheckedForm(authRoutes[mode].body, { email, password: '' }, (body) => {
+        setTried(mode);
+        return signIn(mode, { body });
+    });
+
+    /** What was typed carries over, and what was wrong with it does not. */
+    function switchTo(next: typeof mode) {
+        form.clearErrors();
+        setMode(next);
+    }
 
     const footer = (
         <>
-            <Problem message={form.problem} />
+            <Problem message={tried === mode ? form.problem : undefined} />
             <Button label={LABELS[mode]} busy={form.busy} onPress={form.submit} />
         </>
     );
@@ -43,7 +53,7 @@ export default function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
                 <Text tone="soft">Your body’s data stays on this phone unless you share it.</Text>
             </View>
             {notice && <Row icon="information-outline" title={notice} />}
-            <Pills tabs label="Account" options={MODES} value={mode} onChange={setMode} />
+            <Pills tabs label="Account" options={MODES} value={mode} onChange={switchTo} />
             <EmailField control={form.control} name="email" onSubmitEditing={() => form.setFocus('password')} />
             <PasswordField
                 control={form.control}
