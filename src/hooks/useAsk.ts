@@ -1,5 +1,5 @@
 /** One room's Ask box: the question, the facts picked to go with it, and the past turns. */
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import * as z from 'zod';
 
 import { askRoutes } from '../../contract/ask';
@@ -58,11 +58,6 @@ export function useAsk(role: StaffRole) {
         await add({ ...reply, role, question, at: Date.now() });
         setPickedKeys([]);
     });
-
-    const { reset, formState } = form;
-    useEffect(() => {
-        if (formState.isSubmitSuccessful) reset();
-    }, [formState.isSubmitSuccessful, reset]);
 
     const pick = (key: string, picked: boolean) =>
         setPickedKeys((keys) => (picked ? [...keys, key] : keys.filter((other) => other !== key)));

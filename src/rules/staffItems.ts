@@ -12,18 +12,20 @@ import type { WatchedSpot } from './episodes';
 import { isLoadSpike } from './load';
 import { isShortSleep } from './signals';
 
-const KINDS = {
-    pain: { role: 'medical', step: `Rest it, and mark it better once it has gone. ${PAIN_ADVICE}` },
-    slow: { role: 'medical', step: 'Ease off whatever makes it worse, and keep marking it each day.' },
-    upkeep: { role: 'medical', step: 'Stop if it hurts.' },
-    load: { role: 'performance', step: 'Pick one session in the next few days to shorten or drop.' },
-    sleep: { role: 'recovery', step: 'Keep caffeine to the start of your day, and wind down on time tonight.' },
-} as const;
+const ROLES = { pain: 'medical', slow: 'medical', upkeep: 'medical', load: 'performance', sleep: 'recovery' } as const;
+
+const STEPS = {
+    pain: `Rest it, and mark it better once it has gone. ${PAIN_ADVICE}`,
+    slow: 'Ease off whatever makes it worse, and keep marking it each day.',
+    physio: 'Have a physio look at it, and tell them how long it has lasted.',
+    load: 'Pick one session in the next few days to shorten or drop.',
+    sleep: 'Keep caffeine to the start of your day, and wind down on time tonight.',
+};
 
 export interface StaffItem {
     id: string;
     role: StaffRole;
-    kind: keyof typeof KINDS;
+    kind: keyof typeof ROLES;
     region?: RegionId;
     text: string;
     /** To be read before the step. */
@@ -34,7 +36,7 @@ export interface StaffItem {
     done: boolean;
 }
 
-type Need = Omit<StaffItem, 'id' | 'role' | 'step' | 'done'>;
+type Need = Omit<StaffItem, 'id' | 'role' | 'done'>;
 
 /** One kind a day, taken in turn, so that the player can tell which one helped. */
 function upkeepOn(date: LocalDate, { region, since }: WatchedSpot): Upkeep | undefined {
@@ -43,17 +45,19 @@ function upkeepOn(date: LocalDate, { region, since }: WatchedSpot): Upkeep | und
 }
 
 function needsOf(spot: WatchedSpot, date: LocalDate): Need[] {
-    const { region, inPain, flagged, daysSore } = spot;
+    const { region, inPain, flagged, daysSore, showPhysio } = spot;
     const { name } = REGIONS[region];
     const needs: Need[] = [];
-    if (inPain) needs.push({ kind: 'pain', region, text: `Pain in your ${name} is still open` });
+    if (inPain) needs.push({ kind: 'pain', region, text: `Pain in your ${name} is still open`, step: STEPS.pain });
     if (flagged) {
-        needs.push({ kind: 'slow', region, text: `Your ${name} is slow to recover: ${countOf(daysSore, 'day')} sore` });
+        const text = `Your ${name} is slow to recover: ${countOf(daysSore, 'day')} sore`;
+        needs.push({ kind: 'slow', region, text, step: showPhysio ? STEPS.physio : STEPS.slow });
     }
     const upkeep = flagged && !inPain && upkeepOn(date, spot);
     if (upkeep) {
         const text = `${upkeep.minutes} minutes of ${INTERVENTION_WORDS[upkeep.intervention]} for your ${name}`;
-        needs.push({ kind: 'upkeep', region, text, upkeep, warning: warningBeforeUpkeep(region) });
+        const step = `${upkeep.how} Stop if it hurts.`;
+        needs.push({ kind: 'upkeep', region, text, step, upkeep, warning: warningBeforeUpkeep(region) });
     }
     return needs;
 }
@@ -67,16 +71,16 @@ export function staffItemsOf(
     const needs = spots
         .flatMap((spot) => needsOf(spot, date))
         .sort((a, b) => Number(b.kind === 'pain') - Number(a.kind === 'pain'));
-    if (isLoadSpike(load)) needs.push({ kind: 'load', text: `Your last 7 days were ${loadDetail(load)}` });
+    if (isLoadSpike(load)) {
+        needs.push({ kind: 'load', text: `Your last 7 days were ${loadDetail(load)}`, step: STEPS.load });
+    }
     if (isShortSleep(sleep)) {
         const text = `You slept ${durationOf(sleep.reading)}, well short of your usual ${durationOf(sleep.usual)}`;
-        needs.push({ kind: 'sleep', text });
+        needs.push({ kind: 'sleep', text, step: STEPS.sleep });
     }
     return needs.map((need) => {
         const id = [need.kind === 'pain' ? 'open' : date, need.kind, need.region].join('/');
-        const { role, step } = KINDS[need.kind];
-        const done = need.kind !== 'pain' && doneIds.includes(id);
-        return { ...need, id, role, step: need.upkeep ? `${need.upkeep.how} ${step}` : step, done };
+        return { ...need, id, role: ROLES[need.kind], done: need.kind !== 'pain' && doneIds.includes(id) };
     });
 }
 

@@ -1,11 +1,9 @@
 /** The Medical room: each sore or painful spot against the player's own recovery norm. */
-import { DISCLAIMER } from '../../contract/vocabulary';
 import SpotCard from '../components/staff/SpotCard';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import EmptyState from '../components/ui/EmptyState';
 import Section from '../components/ui/Section';
-import Text from '../components/ui/Text';
 import { ROLES } from '../data/roles';
 import { useWatchedSpots } from '../hooks/useStaffItems';
 import type { ScreenProps } from '../models/routes';
@@ -38,7 +36,6 @@ export default function MedicalScreen({ navigation }: ScreenProps<'Medical'>) {
                     ))}
                 </Section>
             )}
-            <Text variant="caption">{DISCLAIMER}</Text>
         </Room>
     );
 }

@@ -1,5 +1,4 @@
 /** The Performance room: why today is what it is, and the 7-day plan to the next match. */
-import { DISCLAIMER } from '../../contract/vocabulary';
 import PlanCard from '../components/staff/PlanCard';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
@@ -38,7 +37,6 @@ export default function PerformanceScreen({ navigation }: ScreenProps<'Performan
                     detail={instantText(nextMatch.kickoff, today)}
                 />
             )}
-            <Text variant="caption">{DISCLAIMER}</Text>
         </Room>
     );
 }

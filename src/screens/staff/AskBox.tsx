@@ -1,87 +1,60 @@
-/** A room's Ask box: past turns, then the facts to pick from and the question. */
+/** A room's Ask box: past turns, then the next question. */
 import { useState } from 'react';
 
 import type { StaffRole } from '../../../contract/vocabulary';
-import Tick from '../../components/staff/Tick';
 import TurnCard from '../../components/staff/TurnCard';
 import Button from '../../components/ui/Button';
-import Card from '../../components/ui/Card';
-import Field from '../../components/ui/Field';
-import Problem from '../../components/ui/Problem';
+import Ends from '../../components/ui/Ends';
 import Row from '../../components/ui/Row';
 import Section from '../../components/ui/Section';
-import Text from '../../components/ui/Text';
 import { ROLES } from '../../data/roles';
 import { useAsk } from '../../hooks/useAsk';
 import { useToday } from '../../hooks/useClock';
-import { errorText } from '../../models/errors';
 import { countOf } from '../../utils/words';
 import DiscardGuard from '../parts/DiscardGuard';
+import AskForm from './AskForm';
 
 export default function AskBox({ staff }: { staff: StaffRole }) {
     const today = useToday();
-    const { status, turns, facts, pick, form } = useAsk(staff);
+    const ask = useAsk(staff);
+    const { status, turns, form } = ask;
     const [unfolded, setUnfolded] = useState(false);
     const folded = unfolded ? 0 : Math.max(0, turns.earlier.length - 1);
     const shown = [...turns.earlier.slice(folded), ...turns.fresh];
-    const typed = form.formState.isDirty;
+    const answered = form.formState.isSubmitSuccessful;
+    const unsent = form.formState.isDirty && !answered;
+    const notSetUp = status.data?.available === false && !unsent;
 
     return (
         <Section title={`Ask ${ROLES[staff].title}`} tone={staff}>
-            {folded > 0 && (
-                <Button
-                    kind="text"
-                    tone={staff}
-                    label={`Show ${countOf(folded, 'earlier question')}`}
-                    onPress={() => setUnfolded(true)}
-                />
+            {shown.length > 0 && (
+                <Ends>
+                    {folded > 0 && (
+                        <Button
+                            kind="text"
+                            tone={staff}
+                            label={`Show ${countOf(folded, 'earlier question')}`}
+                            onPress={() => setUnfolded(true)}
+                        />
+                    )}
+                    <Button kind="text" tone="amber" label="Delete past questions" onPress={turns.clear} />
+                </Ends>
             )}
             {shown.map((turn) => (
                 <TurnCard key={turn.at} turn={turn} today={today} />
             ))}
-            {status.data?.available === false && !typed ? (
+            {notSetUp && (
                 <Row
                     icon="robot-off-outline"
                     tone="soft"
                     title="AI is not set up on this server"
                     detail="Whoever runs your Limberday server can turn it on."
                 />
-            ) : (
-                <Card>
-                    <Text variant="detail">
-                        {facts.length > 0
-                            ? 'The AI gets only your question and the facts that you tick.'
-                            : 'The AI gets only your question.'}
-                    </Text>
-                    {facts.map(({ key, text, picked }) => (
-                        <Tick
-                            key={key}
-                            label={text}
-                            tone={staff}
-                            ticked={picked}
-                            disabled={form.busy}
-                            onChange={(ticked) => pick(key, ticked)}
-                        />
-                    ))}
-                    <Field
-                        control={form.control}
-                        name="question"
-                        label="Your question"
-                        hint="AI can be wrong. For anything urgent, call your emergency number."
-                        multiline
-                        readOnly={form.busy}
-                        enterKeyHint="send"
-                        submitBehavior="blurAndSubmit"
-                        onSubmitEditing={form.submit}
-                    />
-                    <Problem message={form.problem ?? (status.error ? errorText(status.error) : undefined)} />
-                    <Button label="Ask" busy={form.busy} onPress={form.submit} />
-                </Card>
             )}
-            {shown.length > 0 && (
-                <Button kind="text" tone="amber" label="Delete past questions" onPress={turns.clear} />
-            )}
-            <DiscardGuard unsaved={typed} />
+            {/* The form gives way to its answer, which would otherwise arrive out of sight on a small phone. */}
+            {answered && <Button kind="tonal" label="Ask another question" onPress={form.reset} />}
+            {!answered && !notSetUp && <AskForm staff={staff} ask={ask} />}
+            <DiscardGuard unsaved={unsent} />
         </Section>
     );
 }

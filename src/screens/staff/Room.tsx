@@ -1,10 +1,11 @@
 /** The frame of a staff room: today's items, the room's own content, and Ask when AI is on. */
 import type { ReactNode } from 'react';
 
-import type { StaffRole } from '../../../contract/vocabulary';
+import { DISCLAIMER, type StaffRole } from '../../../contract/vocabulary';
 import CoveredRow from '../../components/staff/CoveredRow';
 import Row from '../../components/ui/Row';
 import Screen from '../../components/ui/Screen';
+import Text from '../../components/ui/Text';
 import { ROLES } from '../../data/roles';
 import { useProfile } from '../../hooks/usePlayer';
 import { useRoutes } from '../../hooks/useRoutes';
@@ -31,6 +32,9 @@ export default function Room({ staff, children }: { staff: StaffRole; children: 
             {children}
             {own.every(({ done }) => done) && quiet}
             {aiEnabled && <AskBox staff={staff} />}
+            <Text variant="caption" centred>
+                {DISCLAIMER}
+            </Text>
         </Screen>
     );
 }

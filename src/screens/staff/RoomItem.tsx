@@ -3,6 +3,7 @@ import UrgentSigns from '../../components/body/UrgentSigns';
 import ItemCard from '../../components/staff/ItemCard';
 import Tick from '../../components/staff/Tick';
 import Button from '../../components/ui/Button';
+import { useSettled } from '../../components/ui/useSettled';
 import { useAction } from '../../hooks/useAction';
 import { useRoutes } from '../../hooks/useRoutes';
 import type { StaffItem } from '../../rules/staffItems';
@@ -15,6 +16,7 @@ interface Props {
 
 export default function RoomItem({ item, onDone }: Props) {
     const routes = useRoutes();
+    const settled = useSettled();
     const { run: setDone } = useAction(onDone);
 
     if (item.kind === 'pain') {
@@ -34,6 +36,7 @@ export default function RoomItem({ item, onDone }: Props) {
                 spoken={`Done for today: ${item.text}`}
                 tone={item.role}
                 ticked={item.done}
+                disabled={!settled}
                 onChange={setDone}
             />
             {item.done && item.upkeep && <HelpQuestion intervention={item.upkeep.intervention} />}
