@@ -27,6 +27,8 @@ async function servePreview() {
     };
 }
 
+export type Stage = Awaited<ReturnType<typeof startStage>>;
+
 export async function startStage() {
     const database = uniqueDatabaseName('stage');
     const preview = await servePreview();

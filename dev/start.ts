@@ -49,7 +49,7 @@ The demo club's code is ${DEMO_CLUB_CODE}. Ctrl-C stops everything.
     const app = { ...EXPO_QUIET, BROWSER: 'none', EXPO_PUBLIC_API_URL: apiUrl };
     const { result } = concurrently(
         [
-            { name: 'api', command: 'tsx server/main.ts', env: api },
+            { name: 'api', command: 'npm run --silent server', env: api },
             { name: 'app', command: `expo start dev --web --localhost --port ${appPort}`, env: app },
         ],
         { killOthersOn: ['failure', 'success'] },

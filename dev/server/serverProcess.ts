@@ -1,20 +1,22 @@
-/** Runs the production server as a process of its own, on a free port. */
+/** Runs a server as a process of its own on a free port, the way that `npm run server` does. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-export async function startServerProcess(settings: Record<string, string>) {
-    const server = spawn(process.execPath, ['--import', 'tsx', path.join(__dirname, '../../server/main.ts')], {
+export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
+/** The script's first line of output ends with its address. */
+export async function startServerProcess(
+    settings: Record<string, string>,
+    script = require.resolve('../../server/main'),
+) {
+    const server = spawn(process.execPath, ['--require', 'tsx/cjs', script], {
         env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...settings },
         stdio: ['ignore', 'pipe', 'inherit'],
     });
     const exited = once(server, 'exit');
     const url = await new Promise<string>((resolve, reject) => {
-        createInterface(server.stdout).on('line', (line) => {
-            const address = /^Limberday server listening at (\S+)/.exec(line)?.[1];
-            if (address) resolve(address);
-        });
+        createInterface(server.stdout).once('line', (line) => resolve(line.slice(line.indexOf('http://'))));
         void exited.then(() => reject(new Error('The server stopped before it was listening.')));
     });
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { REGION_IDS } from '../../../contract/regions';
 import { FEELS } from '../../../contract/vocabulary';

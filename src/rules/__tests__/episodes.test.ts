@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { retireOldMarks, watchedSpots } from '../episodes';
 import { marksOpenOn, withMark, withResolved } from '../marks';

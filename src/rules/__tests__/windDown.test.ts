@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { clockTime } from '../../models/time';
 import { clockOf, minutesOf } from '../../utils/dates';
