@@ -17,7 +17,8 @@ const newestFirst = ({ pages }: Pages) => pages.flatMap((page) => [...page].reve
 /** Puts a message that was just sent or read into the cached thread. */
 export function cacheMessage(client: QueryClient, clubId: string, message: Message): void {
     const queryKey = teamKey(clubId, 'messages');
-    client.setQueryData<Pages>(queryKey, (thread = { pages: [[]], pageParams: [null] }) => {
+    client.setQueryData<Pages>(queryKey, (thread) => {
+        if (!thread) return undefined;
         const [latest = [], ...older] = thread.pages.map((page) =>
             page.map((other) => (other.id === message.id ? message : other)),
         );
@@ -25,7 +26,7 @@ export function cacheMessage(client: QueryClient, clubId: string, message: Messa
         return { ...thread, pages: [isNew ? [...latest, message] : latest, ...older] };
     });
     // A read that began before the message was stored would otherwise take it off the screen again.
-    if (client.isFetching({ queryKey }) || !message.fromClub) void client.invalidateQueries({ queryKey });
+    if (!message.fromClub) void client.invalidateQueries({ queryKey });
 }
 
 /** Newest first. It looks for new messages while `watched`. */
@@ -53,6 +54,8 @@ export function useThread(link: ClubLink, watched: boolean) {
         data,
         error: turnedOff(link, 'messages') ?? error,
         refetch,
-        older: hasNextPage ? { busy: isFetchingNextPage, load: () => void fetchNextPage() } : undefined,
+        older: hasNextPage
+            ? { busy: isFetchingNextPage, load: () => void fetchNextPage({ cancelRefetch: !isFetchingNextPage }) }
+            : undefined,
     };
 }

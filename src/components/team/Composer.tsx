@@ -29,7 +29,7 @@ export default function Composer({ draft: { party, body }, problem, canSend, onC
             <View style={styles.address}>
                 <Pills label="Send to" options={PARTIES} value={party} onChange={(to) => onChange({ party: to })} />
                 <Text variant="caption" maxFontSizeMultiplier={1.5} style={styles.readers}>
-                    All club staff can read it
+                    All club staff can&nbsp;read&nbsp;it
                 </Text>
             </View>
             <View style={styles.entry}>

@@ -8,7 +8,7 @@ import Bubble from './Bubble';
 interface Props {
     message: Unsent;
     sharing: boolean;
-    onEdit(message: Unsent): void;
+    onEdit?(message: Unsent): void;
     onDelete(message: Unsent): void;
 }
 
@@ -20,7 +20,7 @@ export default function UnsentBubble({ message, sharing, onEdit, onDelete }: Pro
             <Problem message={refusal} />
             {(refusal !== undefined || !sharing) && (
                 <Columns>
-                    <Button kind="text" label="Edit" onPress={() => onEdit(message)} />
+                    {onEdit && <Button kind="text" label="Edit" onPress={() => onEdit(message)} />}
                     <Button kind="text" tone="amber" label="Delete" onPress={() => onDelete(message)} />
                 </Columns>
             )}

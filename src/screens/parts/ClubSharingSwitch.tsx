@@ -15,13 +15,15 @@ export default function ClubSharingSwitch({ offDetail }: { offDetail?: string })
     const turnOn = () => routes.navigate(link ? 'ClubSharing' : 'ClubCode');
 
     const name = membership.link?.club.name;
+    const unlinked =
+        membership.link === undefined
+            ? 'Off on this phone. Go online to see whether you have a club.'
+            : 'Off. Link a club with its code first.';
     const details: Record<Sharing, string> = {
-        on: `${name} gets a daily summary. Switching off deletes them all.`,
+        on: `${name} gets a daily summary. Switch off to delete what it has.`,
         elsewhere: `${name} still has what you shared before. Switching off deletes it.`,
         stopping: `Off. What ${name} has is deleted as soon as you are online.`,
-        off: link
-            ? (offDetail ?? `Off. ${name} sees nothing about your body.`)
-            : 'Off. Link a club with its code first.',
+        off: link ? (offDetail ?? `Off. ${name} sees nothing about your body.`) : unlinked,
     };
 
     return (

@@ -61,6 +61,7 @@ function Thread({ link, messages, thread: { older, refetch }, sendsReceipts, chi
                     caption={`${fromClub ? 'From' : 'To'} ${party} · ${instantText(sentAt, today)}`}
                 />
             )}
+            onEndReached={older?.load}
             viewabilityConfig={SEEN}
             onViewableItemsChanged={onView}
             keyboardShouldPersistTaps="handled"
@@ -96,7 +97,13 @@ export default function Messages({ link }: { link: ClubLink }) {
     const waiting = unsent
         .filter(({ id }) => !thread.data?.some((message) => message.id === id))
         .map((message) => (
-            <UnsentBubble key={message.id} message={message} sharing={sharing} onEdit={edit} onDelete={discard} />
+            <UnsentBubble
+                key={message.id}
+                message={message}
+                sharing={sharing}
+                onEdit={link.club.messagesOn ? edit : undefined}
+                onDelete={discard}
+            />
         ));
     const state = <Remote query={thread}>{() => null}</Remote>;
     const ending = (
@@ -119,17 +126,18 @@ export default function Messages({ link }: { link: ClubLink }) {
         );
     }
     return (
-        <>
+        <View style={styles.frame}>
             <View style={styles.inset}>{state}</View>
             <Thread link={link} messages={thread.data} thread={thread} sendsReceipts={watched && sharing}>
                 {ending}
             </Thread>
-        </>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     inset: { paddingHorizontal: space.md },
-    grow: { flexGrow: 1 },
+    frame: { flex: 1, overflow: 'hidden' },
+    grow: { flexGrow: 1, paddingBottom: space.md },
     gate: { gap: space.sm, marginTop: space.sm },
 });

@@ -10,6 +10,7 @@ import Screen from '../../components/ui/Screen';
 import Text from '../../components/ui/Text';
 import { useSettled } from '../../components/ui/useSettled';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useClub } from '../../hooks/useClub';
 import { usePlayer } from '../../hooks/usePlayer';
 
 const nameForm = z.object({ playerName });
@@ -23,6 +24,7 @@ interface Props {
 
 export default function SharingStep({ link, onDone, onBack }: Props) {
     const { club } = usePlayer();
+    const { sharing } = useClub();
     const settled = useSettled();
     const form = useCheckedForm(nameForm, { playerName: link.playerName ?? '' }, (values) =>
         club.share(link, values.playerName).then(onDone),
@@ -41,7 +43,8 @@ export default function SharingStep({ link, onDone, onBack }: Props) {
                 Share with {link.club.name}?
             </Text>
             <Text variant="detail">
-                {link.sharing && 'The club still has what you shared before, but this phone has sent it nothing. '}
+                {sharing === 'elsewhere' &&
+                    'The club still has what you shared before. This phone sends nothing until you agree. '}
                 Sharing also lets you book and send messages. Switch it off at any time and your shared days are
                 deleted.
             </Text>

@@ -1,5 +1,6 @@
 /** The Team tab: the code field, or once linked Matchday, Bookings and Messages. */
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
 
 import type { ClubLink } from '../../../contract/club';
 import Composer from '../../components/team/Composer';
@@ -23,11 +24,18 @@ function Reply({ link }: { link: ClubLink }) {
     return <Composer {...useComposer(link)} canSend={useClub().sharing === 'on'} />;
 }
 
-export default function TeamScreen({ navigation, route }: BottomTabScreenProps<TabRoutes, 'Team'>) {
+export default function TeamScreen({ route: { params } }: BottomTabScreenProps<TabRoutes, 'Team'>) {
     const link = useClubLink();
     const routes = useRoutes();
     const refresh = useTeamRefresh();
-    const tab = route.params?.tab ?? 'Matchday';
+    const [tab, setTab] = useState(params?.tab ?? 'Matchday');
+    // The tab bar clears the params, so they only ask for a tab and do not hold it.
+    const [asked, setAsked] = useState(params);
+    if (params !== asked) {
+        setAsked(params);
+        if (params) setTab(params.tab);
+    }
+
     if (!link) return <CodeStep title="Team" onRefresh={refresh} onLinked={() => routes.navigate('ClubSharing')} />;
 
     return (
@@ -40,15 +48,7 @@ export default function TeamScreen({ navigation, route }: BottomTabScreenProps<T
                     <IconButton icon="cog-outline" label="Club settings" onPress={() => routes.navigate('Club')} />
                 </>
             }
-            top={
-                <Pills
-                    tabs
-                    label="Team"
-                    options={TABS}
-                    value={tab}
-                    onChange={(next) => navigation.setParams({ tab: next })}
-                />
-            }
+            top={<Pills tabs label="Team" options={TABS} value={tab} onChange={setTab} />}
             footer={tab === 'Messages' && link.club.messagesOn && <Reply link={link} />}
             ownScroll={tab === 'Messages'}
             onRefresh={refresh}
