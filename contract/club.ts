@@ -15,6 +15,8 @@ const clubLink = z.object({
     }),
     linkedAt: instant,
     sharing: z.boolean(),
+    /** Lets a phone see that sharing was switched off and on again elsewhere. */
+    sharingSince: instant.nullable(),
     playerName: z.string().nullable(),
 });
 export type ClubLink = z.infer<typeof clubLink>;

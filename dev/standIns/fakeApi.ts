@@ -67,10 +67,13 @@ export function createFakeApi() {
         linkClub({ body }) {
             const club = state.clubs[body.code] ?? refuse('not_found', 'Code not found');
             if (state.link?.club.id === club.id) return state.link;
-            return setLink({ club, linkedAt: now(), sharing: false, playerName: null });
+            return setLink({ club, linkedAt: now(), sharing: false, sharingSince: null, playerName: null });
         },
         leaveClub: () => void setLink(null),
-        setSharing: ({ body }) => setLink({ ...member(), playerName: null, ...body }),
+        setSharing({ body }) {
+            const sharingSince = body.sharing ? (member().sharingSince ?? now()) : null;
+            return setLink({ ...member(), sharingSince, playerName: null, ...body });
+        },
         shareDays({ body: { days } }) {
             sharer();
             state.sharedDays = [

@@ -20,16 +20,17 @@ export function belongsTo(table: Record<keyof Member, AnyPgColumn>, { userId, cl
 
 export async function findLink(db: Queries, userId: string): Promise<ClubLink | null> {
     const { id, name, bookingsOn, messagesOn, reviewOn } = clubs;
-    const { linkedAt, sharing, playerName } = clubLinks;
+    const { linkedAt, sharing, sharingSince, playerName } = clubLinks;
     const [link] = await db
-        .select({ club: { id, name, bookingsOn, messagesOn, reviewOn }, linkedAt, sharing, playerName })
+        .select({ club: { id, name, bookingsOn, messagesOn, reviewOn }, linkedAt, sharing, sharingSince, playerName })
         .from(clubLinks)
         .innerJoin(clubs, eq(clubs.id, clubLinks.clubId))
         .where(and(eq(clubLinks.userId, userId), eq(clubLinks.status, 'active')));
-    return link ? { ...link, linkedAt: link.linkedAt.toISOString() } : null;
+    if (!link) return null;
+    return { ...link, linkedAt: link.linkedAt.toISOString(), sharingSince: link.sharingSince?.toISOString() ?? null };
 }
 
-async function requireLink(db: Queries, userId: string): Promise<ClubLink> {
+export async function requireLink(db: Queries, userId: string): Promise<ClubLink> {
     const link = await findLink(db, userId);
     if (!link) throw noClub();
     return link;
@@ -49,7 +50,10 @@ export function withLink<Result>(
 
 /** Takes back the player's name, their uploaded days and the reviews built from them. */
 export async function stopSharing(tx: Queries, member: Member): Promise<void> {
-    await tx.update(clubLinks).set({ sharing: false, playerName: null }).where(belongsTo(clubLinks, member));
+    await tx
+        .update(clubLinks)
+        .set({ sharing: false, sharingSince: null, playerName: null })
+        .where(belongsTo(clubLinks, member));
     await tx.delete(sharedDays).where(belongsTo(sharedDays, member));
     await tx.delete(monthlyReviews).where(and(belongsTo(monthlyReviews, member), eq(monthlyReviews.byStaff, false)));
 }

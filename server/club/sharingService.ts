@@ -5,15 +5,15 @@ import type { ClubLink, SharedDay } from '../../contract/club';
 import type { Database } from '../db/connection';
 import { clubLinks, monthlyReviews, sharedDays } from '../db/schema/clubs';
 import { sharingOff } from '../http/refusal';
-import { belongsTo, stopSharing, withLink } from './linkService';
+import { belongsTo, requireLink, stopSharing, withLink } from './linkService';
 
 /** Shares under `playerName`, or stops sharing when it is null. */
 export function setSharing(db: Database, userId: string, playerName: string | null): Promise<ClubLink> {
-    const choice = { sharing: playerName !== null, playerName };
-    return withLink(db, userId, async (tx, member, link) => {
-        if (choice.sharing) await tx.update(clubLinks).set(choice).where(belongsTo(clubLinks, member));
-        else await stopSharing(tx, member);
-        return { ...link, ...choice };
+    const on = { sharing: true, sharingSince: sql`coalesce(${clubLinks.sharingSince}, now())`, playerName };
+    return withLink(db, userId, async (tx, member) => {
+        if (playerName === null) await stopSharing(tx, member);
+        else await tx.update(clubLinks).set(on).where(belongsTo(clubLinks, member));
+        return requireLink(tx, userId);
     });
 }
 

@@ -10,7 +10,8 @@ export function isSameLink(a: Membership['link'], b: Membership['link']): boolea
 /** Takes in what the server says. That can end this phone's consent, but never give it. */
 export function withServerLink(known: Membership, link: ClubLink | null): Membership {
     if (!link || !isSameLink(known.link, link)) return { link };
-    if (link.sharing) return { ...known, link };
+    if (link.sharing)
+        return { ...known, link, consent: link.sharingSince === known.link?.sharingSince ? known.consent : undefined };
     return { ...known, link, consent: undefined, withdrawal: known.withdrawal === 'link' ? 'link' : undefined };
 }
 

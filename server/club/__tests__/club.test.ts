@@ -36,6 +36,17 @@ test('links by a code as people type it, with sharing off', async () => {
     expect(await linkOf(player)).toEqual(data);
 });
 
+test('sharing keeps its start through a change of name, and gets a new one after being off', async () => {
+    const player = await server.player();
+    await player.call('linkClub', { body: club });
+    const since = async (body) => (await player.call('setSharing', { body })).data.sharingSince;
+
+    const first = await since({ sharing: true, playerName: 'Number 9' });
+    expect(await since({ sharing: true, playerName: 'Number 10' })).toBe(first);
+    expect(await since({ sharing: false })).toBeNull();
+    expect((await since({ sharing: true, playerName: 'Number 9' })) > first).toBe(true);
+});
+
 test.each(['ZZZZ9999', 'short', '', "' or 1=1", '%'])(
     'the code "%s" is not found, and the link stays',
     async (code) => {

@@ -56,6 +56,7 @@ export const clubLinks = pgTable(
         linkedAt: instant().notNull().defaultNow(),
         status: text({ enum: LINK_STATUSES }).notNull().default('active'),
         sharing: boolean().notNull().default(false),
+        sharingSince: instant(),
         playerName: text(),
     },
     (table) => [

@@ -6,6 +6,7 @@ import Confirm from '../../components/ui/Confirm';
 import Row from '../../components/ui/Row';
 import { useAction } from '../../hooks/useAction';
 import { useAccount } from '../../hooks/useApp';
+import { useClub } from '../../hooks/useClub';
 import { useRoutes } from '../../hooks/useRoutes';
 
 const QUESTIONS = {
@@ -13,6 +14,11 @@ const QUESTIONS = {
         title: 'Sign out?',
         text: 'Your history stays on this phone for when you sign in again. The wind-down reminder stops until then.',
         confirm: 'Sign out',
+    },
+    signOutUnheard: {
+        title: 'Your club has not been told',
+        text: 'You stopped sharing or left while offline. If you sign out before going online, your club keeps what you shared until you sign in here again.',
+        confirm: 'Sign out anyway',
     },
     delete: {
         title: 'Delete your account?',
@@ -25,6 +31,7 @@ type Exit = keyof typeof QUESTIONS;
 export default function AccountRows() {
     const routes = useRoutes();
     const { signOut, deleteAccount } = useAccount();
+    const { withdrawal } = useClub().membership;
     const [asking, setAsking] = useState<Exit>();
     const leave = useAction((exit: Exit) => {
         setAsking(undefined);
@@ -34,7 +41,7 @@ export default function AccountRows() {
     return (
         <>
             <Row icon="key-outline" title="Change password" onPress={() => routes.navigate('ChangePassword')} />
-            <Row icon="logout" title="Sign out" onPress={() => setAsking('signOut')} />
+            <Row icon="logout" title="Sign out" onPress={() => setAsking(withdrawal ? 'signOutUnheard' : 'signOut')} />
             <Row icon="trash-can-outline" tone="amber" title="Delete account" onPress={() => setAsking('delete')} />
             {asking && (
                 <Confirm

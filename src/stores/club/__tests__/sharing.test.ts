@@ -90,6 +90,15 @@ test('a new phone shows that the server is sharing, sends nothing, and can switc
 
 test.each([
     ['switched off', (other) => other.club.withdraw('sharing').then(() => pass()), 'off'],
+    [
+        'switched off and on again',
+        (other) =>
+            other.club
+                .withdraw('sharing')
+                .then(() => pass())
+                .then(() => other.join('TOWN')),
+        'elsewhere',
+    ],
     ['given to another club', (other) => other.join('CITY'), 'elsewhere'],
     [
         'ended by leaving and joining again',

@@ -1,0 +1,1 @@
+ALTER TABLE "club_links" ADD COLUMN "sharing_since" timestamp with time zone;
