@@ -1,5 +1,5 @@
 /** Runs what a tap asks for: a second tap is ignored until the first has finished, and a failure reaches the screen. */
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 
 import { errorText } from '../models/errors';
 import { useToast } from './useToast';
@@ -17,7 +17,8 @@ export function useAction<Args extends unknown[]>(
     async function run(...args: Args): Promise<void> {
         if (running.current) return;
         running.current = true;
-        setBusy(true);
+        // Not urgent, so that a quick action is not held up by drawing its own spinner.
+        startTransition(() => setBusy(true));
         setProblem(undefined);
         try {
             await action(...args);

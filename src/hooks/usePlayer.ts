@@ -1,5 +1,6 @@
 /** The signed-in player and their stored data. */
-import { createContext, use, useEffect, useMemo } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useCallback, useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Profile } from '../models/profile';
@@ -7,6 +8,8 @@ import { liveSessions } from '../rules/sessions';
 import { withTyped } from '../rules/signals';
 import type { Format } from '../services/storage/vaultService';
 import type { Player } from '../stores/playerStore';
+
+const OUT_OF_SIGHT_MS = 150;
 
 export const PlayerContext = createContext<Player | undefined>(undefined);
 
@@ -38,8 +41,16 @@ export function useSessions() {
     return useMemo(() => liveSessions(rows), [rows]);
 }
 
+/** Screens that are out of sight hear of a mark a moment late, so that the one in front is drawn first. */
 export function useBody() {
-    return useStore(usePlayer().journal.body, (body) => body.value);
+    const { body } = usePlayer().journal;
+    const screen = use(NavigationContext);
+    const subscribe = useCallback(
+        (redraw: () => void) =>
+            body.subscribe(() => (screen?.isFocused() ? redraw() : setTimeout(redraw, OUT_OF_SIGHT_MS))),
+        [body, screen],
+    );
+    return useSyncExternalStore(subscribe, () => body.getState().value);
 }
 
 /** Any other stored value, read when it is first used. */

@@ -1,5 +1,5 @@
 /** The body, front and back. Two taps mark a spot, and the score moves with it. */
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RegionId } from '../../contract/regions';
@@ -23,8 +23,7 @@ import { BODY_VIEWS, type BodyView } from '../models/body';
 import type { ScreenProps } from '../models/routes';
 import { scoreTone } from '../rules/verdict';
 import { capitalise } from '../utils/words';
-import FeelSheet from './body/FeelSheet';
-import PainSheet from './body/PainSheet';
+import SpotSheet, { type Spot } from './body/SpotSheet';
 
 const VIEWS = BODY_VIEWS.map((value) => ({ value, label: capitalise(value) }));
 
@@ -35,18 +34,21 @@ export default function BodyMapScreen({ navigation }: ScreenProps<'BodyMap'>) {
     const settled = useSettled();
     const [view, setView] = useState<BodyView>(marks[0] ? viewOf(marks[0].region) : 'front');
     const [listed, setListed] = useState(false);
-    const [spot, setSpot] = useState<{ region: RegionId; pain?: boolean }>();
+    const [spot, setSpot] = useState<Spot>();
 
     const otherFigure = profile.figure === 'male' ? 'female' : 'male';
     const switchFigure = useAction(() => change({ figure: otherFigure }));
-    const pick = (region: RegionId) => setSpot({ region });
-    const close = () => setSpot(undefined);
-    const onSpot = marks.filter(({ region }) => region === spot?.region);
-    const pain = onSpot.find(({ feel }) => feel === 'pain');
+    const close = useCallback(() => setSpot(undefined), []);
 
-    function logPain() {
-        close();
-        navigation.navigate('Pain', spot && { region: spot.region });
+    function pick(region: RegionId, startOnPain = false) {
+        const own = marks.filter((mark) => mark.region === region);
+        setSpot({
+            region,
+            mark: own.find(({ feel }) => feel !== 'pain'),
+            pain: own.find(({ feel }) => feel === 'pain'),
+            recovering: body[region].status === 'recovering',
+            startOnPain,
+        });
     }
 
     return (
@@ -57,12 +59,8 @@ export default function BodyMapScreen({ navigation }: ScreenProps<'BodyMap'>) {
             top={<Pills tabs label="View" options={VIEWS} value={view} onChange={setView} />}
             footer={
                 <>
-                    <MarkRow
-                        marks={marks}
-                        today={date}
-                        onPick={({ region, feel }) => setSpot({ region, pain: feel === 'pain' })}
-                    />
-                    <Button label="Hurts" disabled={!settled} onPress={logPain} />
+                    <MarkRow marks={marks} today={date} onPick={({ region, feel }) => pick(region, feel === 'pain')} />
+                    <Button label="Hurts" disabled={!settled} onPress={() => navigation.navigate('Pain')} />
                 </>
             }
         >
@@ -97,17 +95,7 @@ export default function BodyMapScreen({ navigation }: ScreenProps<'BodyMap'>) {
                     <Legend full pain={marks.some(({ feel }) => feel === 'pain')} />
                 </>
             )}
-            {spot?.pain && pain && <PainSheet mark={pain} onChange={logPain} onClose={close} />}
-            {spot && !spot.pain && (
-                <FeelSheet
-                    region={spot.region}
-                    mark={onSpot.find(({ feel }) => feel !== 'pain')}
-                    pain={pain}
-                    recovering={body[spot.region].status === 'recovering'}
-                    onPain={pain ? () => setSpot({ ...spot, pain: true }) : logPain}
-                    onClose={close}
-                />
-            )}
+            {spot && <SpotSheet spot={spot} onClose={close} />}
         </Screen>
     );
 }

@@ -1,6 +1,4 @@
 /** Arithmetic on local dates and clock times. */
-import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -8,6 +6,7 @@ import type { ClockTime, LocalDate } from '../models/time';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
+const DAY_MS = 24 * HOUR_MS;
 const DAY_MINUTES = 24 * 60;
 
 /** The day that an instant falls on, where the phone is now. */
@@ -20,12 +19,13 @@ export function instantOf(date: LocalDate, time: ClockTime = '00:00'): Date {
     return parseISO(`${date}T${time}`);
 }
 
+// A bare date parses as UTC, where every day is the same length, so these two do not depend on the phone's zone.
 export function shiftDate(date: LocalDate, days: number): LocalDate {
-    return dateOf(addDays(instantOf(date), days));
+    return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
 
 export function daysBetween(earlier: LocalDate, later: LocalDate): number {
-    return differenceInCalendarDays(instantOf(later), instantOf(earlier));
+    return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 }
 
 /** The `count` days that end on `last`, oldest first. */
