@@ -22,6 +22,8 @@ interface Phone {
     granted: Grant[];
     /** Without the history grant, nothing older is returned. Epoch milliseconds. */
     visibleFrom: number;
+    /** Rejects a read that starts before `visibleFrom`, as Google's guide says, instead of trimming it. */
+    refusesOlder?: boolean;
     pageSize: number;
     lastPageToken?: string;
     /** How many more calls each type is allowed. */
@@ -57,6 +59,9 @@ export function createHealthConnectDouble(setUp: Partial<Phone> = {}): { phone: 
         const end = 'endTime' in filter ? Date.parse(filter.endTime) : Infinity;
         if (!(start < end)) throw failure('ARGUMENT_VALIDATION_ERROR', 'end time needs be after start time');
         if (!phone.granted.includes(type)) throw failure('PERMISSION_ERROR', `Caller lacks permission for ${type}`);
+        if (phone.refusesOlder && start < phone.visibleFrom && !phone.granted.includes(HISTORY)) {
+            throw failure('PERMISSION_ERROR', 'Caller lacks permission for history');
+        }
         const callsLeft = phone.quota[type] ?? Infinity;
         if (callsLeft <= 0) throw failure('SERVICE_UNAVAILABLE', 'API call quota exceeded');
         phone.quota[type] = callsLeft - 1;

@@ -1,7 +1,15 @@
 /** Reads Android's Health Connect. */
 import type * as HealthConnect from 'react-native-health-connect';
 
-import { HEALTH_KINDS, HealthError, type HealthReader, type KindReaders, type Span } from '../../models/health';
+import {
+    HEALTH_KINDS,
+    HealthError,
+    type HealthKind,
+    type HealthReader,
+    type KindReaders,
+    type Span,
+} from '../../models/health';
+import { dateOf, instantOf, shiftDate } from '../../utils/dates';
 import { hrvOf, restingHrOf, sleepOf, workoutOf } from './healthConnectRecords';
 
 export type HealthConnectLibrary = Pick<
@@ -30,6 +38,9 @@ const NEEDS_UPDATE: Availability['SDK_UNAVAILABLE_PROVIDER_UPDATE_REQUIRED'] = 2
 
 const PLAY_STORE_PAGE = 'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
+/** Even without the history permission, a grant reaches back 30 days, the oldest only in part. */
+const SURE_DAYS = 29;
+
 const filterOf = ({ start, end }: Span) =>
     ({ operator: 'between', startTime: new Date(start).toISOString(), endTime: new Date(end).toISOString() }) as const;
 
@@ -38,9 +49,16 @@ function explain(cause: unknown): never {
     throw /quota|rate.?limit/i.test(String(cause)) ? new HealthError('rateLimited', { cause }) : cause;
 }
 
+/** Unlike a busy store, a refusal would be the same at every later read. */
+function isRefusal(cause: unknown): boolean {
+    const code = cause instanceof Error && 'code' in cause && cause.code;
+    return code === 'PERMISSION_ERROR' || code === 'ARGUMENT_VALIDATION_ERROR';
+}
+
 export function createHealthConnectReader(
     library: HealthConnectLibrary,
     openUrl: (url: string) => Promise<void>,
+    now: () => number,
 ): HealthReader {
     async function openStore(): Promise<void> {
         const status = await library.getSdkStatus();
@@ -82,11 +100,21 @@ export function createHealthConnectReader(
         },
     };
 
+    /** Without the history permission, a span that reaches too far back may be refused whole rather than trimmed. */
+    async function readAllowed<Kind extends HealthKind>(kind: Kind, span: Span) {
+        try {
+            return await readers[kind](span);
+        } catch (cause) {
+            const start = instantOf(shiftDate(dateOf(now()), -SURE_DAYS)).getTime();
+            if (!isRefusal(cause) || span.start >= start) throw cause;
+            return start < span.end ? readers[kind]({ ...span, start }) : [];
+        }
+    }
+
     return {
         storeName: 'Health Connect',
         accessHint: 'In Health Connect, tap App permissions, then Limberday, and allow each kind of data.',
-        // Even without the history permission, a grant reaches back 30 days, the oldest only in part.
-        sureDays: 29,
+        sureDays: SURE_DAYS,
 
         async requestAccess() {
             await openStore();
@@ -94,8 +122,7 @@ export function createHealthConnectReader(
                 Object.values(TYPES).map((recordType) => ({ accessType: 'read', recordType })),
             );
             if (granted.length === 0) return;
-            // Asked apart, because not every phone has it. The answer is never reported, and without it reads
-            // simply stop 30 days back.
+            // Asked apart, because not every phone has it. The answer is never reported.
             await library
                 .requestPermission([{ accessType: 'read', recordType: 'ReadHealthDataHistory' }])
                 .catch(() => []);
@@ -109,7 +136,7 @@ export function createHealthConnectReader(
             );
         },
 
-        read: (kind, span) => readers[kind](span).catch(explain),
+        read: (kind, span) => readAllowed(kind, span).catch(explain),
 
         async openSettings() {
             // Opening settings that are not there crashes the app.

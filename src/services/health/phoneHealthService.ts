@@ -11,5 +11,5 @@ export function createPhoneHealthReader(): HealthReader {
     const openUrl = (url: string) => Linking.openURL(url);
     return Platform.OS === 'ios'
         ? createAppleHealthReader(HealthKit, openUrl)
-        : createHealthConnectReader(HealthConnect, openUrl);
+        : createHealthConnectReader(HealthConnect, openUrl, Date.now);
 }

@@ -21,14 +21,14 @@ const match = (day, rest) => interval('ExerciseSession', `${day} 18:00`, `${day}
 const instant = (recordType, time, rest) => ({ recordType, time: iso(time), zoneOffset: null, metadata, ...rest });
 const hrv = (time, heartRateVariabilityMillis) => instant(HRV, time, { heartRateVariabilityMillis });
 
-async function android(setUp, now) {
+async function android(setUp, now = at('10 21:00')) {
     const { phone, library } = createHealthConnectDouble(setUp);
     const openUrl = jest.fn();
     return {
         phone,
         library,
         openUrl,
-        rig: await connectedRig({ now, reader: createHealthConnectReader(library, openUrl) }),
+        rig: await connectedRig({ now, reader: createHealthConnectReader(library, openUrl, () => now) }),
     };
 }
 
@@ -177,6 +177,14 @@ describe('access', () => {
         phone.refuses = [];
         await rig.connect();
         expect(rig.sessions()).toMatchObject([{ date: '2026-09-15' }, { date: '2026-10-27' }]);
+    });
+
+    it('reads the last 30 days from a store that refuses any span reaching further back', async () => {
+        const limits = { visibleFrom: at('10-11 21:00'), refusesOlder: true, refuses: [HISTORY] };
+        const { rig } = await android({ records: [match('09-15'), match('10-12'), night()], ...limits });
+        expect([rig.state().status, rig.day()?.sleepMinutes]).toEqual(['ok', 480]);
+        await rig.refresh();
+        expect([rig.state().status, rig.sessions()]).toMatchObject(['ok', [{ date: '2026-10-12' }]]);
     });
 
     it.each([
