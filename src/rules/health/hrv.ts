@@ -54,13 +54,19 @@ function beforeNoon(sorted: readonly HrvSample[], date: LocalDate): HrvSample[] 
 function figuresFrom(samples: readonly HrvSample[], nights: readonly Night[], dates: readonly LocalDate[]): HrvFigures {
     const nightOn = new Map(nights.map((night) => [night.date, night]));
 
+    // For someone who sleeps by day, the hours before noon are a shift, and waking HRV would read as a collapse.
+    const sleepsByDay = (date: LocalDate) =>
+        ((nightOn.get(date) ?? nightOn.get(shiftDate(date, -1)))?.wakeTime ?? '') >= '12:00';
+
     function figuresOf(sorted: readonly HrvSample[]) {
         const figures = new Map<LocalDate, number>();
         for (const date of dates) {
             const night = nightOn.get(date);
             const overnight = night ? takenBetween(sorted, night.start, night.end + HOUR_MS) : [];
             const middle = median(
-                (overnight.length > 0 ? overnight : beforeNoon(sorted, date)).map(({ value }) => value),
+                (overnight.length > 0 || sleepsByDay(date) ? overnight : beforeNoon(sorted, date)).map(
+                    ({ value }) => value,
+                ),
             );
             if (middle !== undefined) figures.set(date, Math.round(middle * 10) / 10);
         }

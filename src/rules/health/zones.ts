@@ -1,10 +1,15 @@
 /** Keeps samples that carry no offset on the same dates when they are read again after a flight. */
 import type { HealthSamples, Sample } from '../../models/health';
 import type { ZoneStay } from '../../models/healthLog';
+import { HOUR_MS } from '../../utils/dates';
 import { phoneOffset } from './samples';
 
 /** More zones than anyone passes through in the week that is read again. */
 const STAYS_KEPT = 8;
+
+/** From one morning's read until the next night is surely over. */
+const NEXT_NIGHT_MS = 28 * HOUR_MS;
+const HALF_DAY_MINUTES = 12 * 60;
 
 /** The zones that the phone has left. A clock change is not a move: the zone still explains the old offset. */
 function leftBehind(zones: readonly ZoneStay[]): readonly ZoneStay[] {
@@ -26,8 +31,21 @@ export function inOriginalZones(samples: Partial<HealthSamples>, zones: readonly
         return stay ? { ...sample, offsetMinutes: stay.offsetMinutes } : sample;
     }
 
+    /**
+     * The night after a zone's last read may have come before the flight or after it. The more easterly clock gives a
+     * morning its own date either way, where the westerly one could make it the evening before.
+     */
+    function placeNight<Each extends Sample>(sample: Each): Each {
+        const index = stays.findLastIndex(({ until }) => until < sample.start);
+        const left = stays[index];
+        if (!left || sample.end > left.until + NEXT_NIGHT_MS) return place(sample);
+        const minutesWest = left.offsetMinutes - (stays[index + 1]?.offsetMinutes ?? phoneOffset(sample.start));
+        if (minutesWest <= 0 || minutesWest > HALF_DAY_MINUTES) return place(sample);
+        return { ...sample, offsetMinutes: sample.offsetMinutes ?? left.offsetMinutes };
+    }
+
     return {
-        sleep: samples.sleep?.map(place),
+        sleep: samples.sleep?.map(placeNight),
         restingHr: samples.restingHr?.map(place),
         hrv: samples.hrv?.map(place),
         steps: samples.steps,

@@ -33,6 +33,12 @@ describe('HRV', () => {
         expect(today({ hrv: [hrv('09 22:00', 44, { offsetMinutes: 540 })] }).hrvMs).toBe(44);
     });
 
+    it('waits for the sleep of someone who sleeps by day, rather than use readings from their shift', () => {
+        const shift = { sleep: [sleep('09 07:00', '09 14:00')], hrv: [hrv('10 02:00', 25), hrv('10 11:00', 60)] };
+        expect(today(shift)).toBeUndefined();
+        expect(today({ ...shift, sleep: [...shift.sleep, sleep('10 07:00', '10 14:00')] }).hrvMs).toBe(60);
+    });
+
     const strap = hrv('10 07:00', 90, { source: 'strap' });
     const mixed = { sleep: night, hrv: [hrv('10 03:00', 50), strap, hrv('10 03:00', 70, { metric: 'rmssd' })] };
 

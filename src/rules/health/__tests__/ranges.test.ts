@@ -46,6 +46,14 @@ describe('what to read', () => {
 describe('after a flight from Tokyo to London', () => {
     const tokyo = { until: at('09 23:00'), offsetMinutes: 540 };
 
+    it.each([
+        ['before', sleep('10 14:00', '10 21:00')],
+        ['after', sleep('10 20:00', '11 03:00')],
+    ])('dates a night slept %s the flight by its morning, with no read in between', (_, night) => {
+        const samples = inOriginalZones({ sleep: [night] }, [tokyo]);
+        expect(nightsFrom(samples.sleep)).toMatchObject([{ date: '2026-11-11' }]);
+    });
+
     it.each([[[tokyo]], [zonesAfterRead([tokyo], at('10 20:00'))]])(
         'keeps the dates that were stored there',
         (zones) => {
