@@ -10,6 +10,8 @@ import { readClock, readHoursAndMinutes, readNumber } from '../utils/typing';
 
 const HOURS = /(h|hrs?|hours?)$/;
 const MINUTES = /(m|mins?|minutes?)$/;
+const SPACED_DIGITS = /(\d)\s+(\d)/;
+const NOT_HOURS = 'Enter hours as a number, such as 7 or 7.5';
 const MOST_SESSION_MINUTES = 600;
 
 function refuse(context: z.RefinementCtx, message: string, field?: string): never {
@@ -56,13 +58,15 @@ function optionalReading(field: 'restingHr' | 'hrvMs', unit: string) {
 }
 
 function sleepOf(hoursText: string, minutesText: string, context: z.RefinementCtx): number {
-    const both = readHoursAndMinutes(hoursText);
+    // Closing up a space between digits would turn "1 5" into 15 hours.
+    const both = readHoursAndMinutes(hoursText.replace(SPACED_DIGITS, '$1:$2'));
+    if (both === undefined && SPACED_DIGITS.test(hoursText)) return refuse(context, NOT_HOURS, 'hours');
     const hours = both === undefined ? readNumber(hoursText.trim() || '0', HOURS) : both / 60;
     const minutes = readNumber(minutesText.trim() || '0', MINUTES);
-    if (hours === undefined) return refuse(context, 'Enter hours as a number, such as 7 or 7.5', 'hours');
+    if (hours === undefined) return refuse(context, NOT_HOURS, 'hours');
     if (minutes === undefined || (hours > 0 && minutes >= 60))
         return refuse(context, 'Enter 0 to 59 minutes', 'minutes');
-    if (!Number.isInteger(hours) && minutes > 0)
+    if ((both !== undefined || !Number.isInteger(hours)) && minutes > 0)
         return refuse(context, 'Use whole hours here, or clear the minutes', 'hours');
 
     const [, whole, part] = /^\s*(\d+)[.,]([0-5]\d)\D*$/.exec(hoursText) ?? [];

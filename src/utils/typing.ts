@@ -18,10 +18,10 @@ export function readNumber(text: string, unit: RegExp): number | undefined {
     return /^(\d+\.?\d*|\.\d+)$/.test(bare) ? Number(bare) : undefined;
 }
 
-/** "7:30", "7h30" or "7 h 30 min" as minutes. */
+/** "7:30", "7h30", "7h 5m" or "7 hours, 30 min" as minutes. */
 export function readHoursAndMinutes(text: string): number | undefined {
     const [, hours, minutes] =
-        /^(\d{1,2})\s*(?::|h|hrs?|hours?)\s*([0-5]\d)\s*(?:m|mins?|minutes)?$/.exec(tidy(text)) ?? [];
+        /^(\d{1,2})\s*(?::|(?:h|hrs?|hours?)\.?)\s*([0-5]\d|\d(?=\s*m))\s*(?:m|mins?|minutes)?$/.exec(tidy(text)) ?? [];
     return hours ? Number(hours) * 60 + Number(minutes) : undefined;
 }
 

@@ -14,12 +14,19 @@ describe('last night', () => {
         ['7:30', ''],
         ['7H30', ''],
         ['7 h 30 min', ''],
+        ['7 30', ''],
+        ['7 hours, 30 minutes', ''],
         ['', '450'],
         ['７', '３０'],
         ['٧٫٥', ''],
     ])('reads "%s" hours and "%s" minutes as 7 h 30', (hours, minutes) =>
         expect(night({ hours, minutes }).data).toEqual({ sleepMinutes: 450 }),
     );
+
+    test('reads single minutes where their unit says so', () => {
+        expect(night({ hours: '7h 5m' }).data).toEqual({ sleepMinutes: 425 });
+        expect(night({ hours: '7h5' }).success).toBe(false);
+    });
 
     test('takes optional readings with units, spaces and a decimal comma', () => {
         expect(night({ hours: '8', restingHr: ' 52 BPM', hrvMs: '61,5 ms' }).data).toEqual({
@@ -36,6 +43,8 @@ describe('last night', () => {
         [{ hours: '-7' }, /^hours: Enter hours as a number/],
         [{ hours: '7.30' }, /^hours: That could mean 7 h 30 or 7.3 hours/],
         [{ hours: '7.5', minutes: '10' }, /^hours: Use whole hours/],
+        [{ hours: '8:00', minutes: '30' }, /^hours: Use whole hours/],
+        [{ hours: '1 5' }, /^hours: Enter hours as a number/],
         [{ hours: '7', minutes: '75' }, /^minutes: Enter 0 to 59/],
         [{ hours: '7', restingHr: '5' }, /^restingHr: Enter 25 to 130/],
         [{ hours: '7', hrvMs: '1e2' }, /^hrvMs: Enter 3 to 400/],
