@@ -61,3 +61,30 @@ test('on the 23-hour day of a clock change, the date turns at local midnight and
     await expect(phone.button('Yesterday: score 50')).toBeVisible();
     await phone.expectReminders('22:30');
 });
+
+test.describe('in flight', () => {
+    // Chromium takes one time zone override at a time, so Playwright's own is left off.
+    test.use({ timezoneId: ({}, provide) => provide(undefined) });
+
+    test('back across the date line, a finished workout keeps its date and is not called tomorrow’s', async ({
+        phone,
+        page,
+    }) => {
+        const browser = await page.context().newCDPSession(page);
+        const landIn = (timezoneId: string) => browser.send('Emulation.setTimezoneOverride', { timezoneId });
+        await landIn('Pacific/Auckland');
+        await page.clock.install({ time: '2027-02-19T18:00:00Z' });
+        await phone.startEmpty();
+        await phone.tap('Add a workout');
+        await phone.field('Minutes').fill('30');
+        await phone.choose('8');
+        await phone.tap('Save');
+        await phone.expectScore(50);
+
+        await landIn('America/Los_Angeles');
+        await phone.comeBack('2027-02-20T07:00:00Z');
+        await expect(phone.text('Friday 19 Feb')).toBeVisible();
+        await phone.tab('Training');
+        await expect(phone.button(/^Football.*Sat,? 20 Feb/)).toBeVisible();
+    });
+});

@@ -38,3 +38,24 @@ test('with notifications refused the reminder shows as off, and leads to the sys
     await phone.comeBack();
     await expect(phone.toggle('Remind me')).toBeChecked();
 });
+
+test.describe('on a 12-hour clock', () => {
+    test.use({ locale: 'en-US' });
+
+    test('an afternoon wake time reads as the phone writes it, with a reminder in the daytime', async ({
+        phone,
+        page,
+    }) => {
+        await phone.startEmpty();
+        await expect(phone.field('Wake time')).toHaveValue(/^7:00\sAM$/);
+        await phone.field('Wake time').fill('2pm');
+        await phone.tap('15 minutes later');
+        await expect(phone.field('Wake time')).toHaveValue(/^2:15\sPM$/);
+        await phone.tap('Turn on reminder');
+        await phone.expectReminders('05:45');
+
+        await page.evaluate('tapReminder()');
+        await expect(phone.text('Your next wind-down')).toBeVisible();
+        await expect(phone.text(/^Every day, around 5:45\sAM$/)).toBeVisible();
+    });
+});

@@ -8,6 +8,8 @@ import { signalOn, USUAL_DAYS } from './signals';
 export const SETTLE_MINUTES = 30;
 const ASSUMED_SLEEP_MINUTES = 8 * 60;
 const SHORT_USUAL_MINUTES = 7 * 60;
+/** Wakings further apart than this belong to different routines, such as early shifts and nights. */
+const ROUTINE_MINUTES = 60;
 const DEFAULT_WAKE_TIME: ClockTime = '07:00';
 
 export interface WindDown {
@@ -32,14 +34,20 @@ export function windDownOn(days: readonly HealthDay[], date: LocalDate, wakeTime
     };
 }
 
-/** The recent waking nearest to all the others, to five minutes. A plain median would break across midnight. */
+/** The middle waking of the commonest recent routine, to five minutes. A plain median would break across midnight. */
 export function suggestedWakeTime(days: readonly HealthDay[], today: LocalDate): ClockTime {
     const wakings = inDaysBefore(days, shiftDate(today, 1), USUAL_DAYS).flatMap(({ wakeTime }) =>
         wakeTime ? minutesOf(wakeTime) : [],
     );
-    const apart = (a: number, b: number) => Math.min(minutesOf(clockOf(a - b)), minutesOf(clockOf(b - a)));
+    const apart = (a: number, b: number) =>
+        Math.min(ROUTINE_MINUTES, minutesOf(clockOf(a - b)), minutesOf(clockOf(b - a)));
     const [typical] = wakings
         .map((minutes) => ({ minutes, distance: sum(wakings.map((other) => apart(minutes, other))) }))
         .sort((a, b) => a.distance - b.distance);
     return typical ? clockOf(Math.round(typical.minutes / 5) * 5) : DEFAULT_WAKE_TIME;
+}
+
+/** A shift worker's wind-down can fall in the daytime, where "tonight" would be wrong. */
+export function isDaytime(time: ClockTime): boolean {
+    return time >= '05:00' && time < '17:00';
 }

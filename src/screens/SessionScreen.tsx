@@ -15,7 +15,7 @@ import { useAction } from '../hooks/useAction';
 import { useToday } from '../hooks/useClock';
 import { useSessionForm } from '../hooks/useSessionForm';
 import type { ScreenProps } from '../models/routes';
-import { dayText } from '../utils/format';
+import { pastDayText } from '../utils/format';
 import FormScreen from './parts/FormScreen';
 
 export default function SessionScreen({ route }: ScreenProps<'Session'>) {
@@ -50,7 +50,7 @@ export default function SessionScreen({ route }: ScreenProps<'Session'>) {
             </Labelled>
             <Labelled label="Date" problem={date.fieldState.error?.message}>
                 {session?.source === 'health' ? (
-                    <Text tone="soft">{dayText(session.date, today)}, as your device recorded it</Text>
+                    <Text tone="soft">{pastDayText(session.date, today)}, as your device recorded it</Text>
                 ) : (
                     <DayPicker today={today} value={date.field.value} onChange={date.field.onChange} />
                 )}

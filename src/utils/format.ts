@@ -4,6 +4,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 
 import type { ClockTime, LocalDate } from '../models/time';
 import { clockOf, dateOf, daysBetween } from './dates';
+import { readClock } from './typing';
 
 const locale = getLocales()[0].languageTag;
 const { uses24hourClock, firstWeekday } = getCalendars()[0];
@@ -33,8 +34,14 @@ const monthAndYear = formatter({ month: 'long', year: 'numeric' });
 /** `month` is YYYY-MM. */
 export const monthText = (month: string) => monthAndYear(`${month}-01`);
 
+/** The phone's own setting, or the locale's habit where there is none. */
+const twelveHours =
+    uses24hourClock === null
+        ? new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12
+        : !uses24hourClock;
+
 const timeFormat = formatter(
-    uses24hourClock === false
+    twelveHours
         ? { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
         : { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
 );
@@ -43,12 +50,23 @@ export function clockText(time: ClockTime): string {
     return timeFormat('2000-01-01', time);
 }
 
+/** A time to put in a field: as the phone writes it, if that can be read back. */
+export function clockEntry(time: ClockTime): string {
+    const text = clockText(time);
+    return readClock(text) === time ? text : time;
+}
+
 /** "Today", "Yesterday", "Tomorrow", or the date. */
 export function dayText(date: LocalDate, today: LocalDate): string {
     const days = daysBetween(today, date);
     return (
         ['Yesterday', 'Today', 'Tomorrow'][days + 1] ?? (Math.abs(days) > 300 ? dateWithYear(date) : shortDate(date))
     );
+}
+
+/** For what has already happened, which can be dated tomorrow after a flight across the date line. */
+export function pastDayText(date: LocalDate, today: LocalDate): string {
+    return date > today ? shortDate(date) : dayText(date, today);
 }
 
 /** An instant where the phone is now: "Tomorrow, 15:00". */

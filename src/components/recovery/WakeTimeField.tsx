@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ClockTime } from '../../models/time';
 import { space } from '../../theme/tokens';
 import { clockOf, minutesOf } from '../../utils/dates';
+import { clockEntry } from '../../utils/format';
 import { readClock } from '../../utils/typing';
 import Button from '../ui/Button';
 import Columns from '../ui/Columns';
@@ -17,7 +18,7 @@ const NUDGE_MINUTES = 15;
 export default function WakeTimeField({ form }: { form: Form }) {
     function nudge(minutes: number) {
         const time = readClock(form.getValues('wakeTime'));
-        if (time) form.setValue('wakeTime', clockOf(minutesOf(time) + minutes), { shouldDirty: true });
+        if (time) form.setValue('wakeTime', clockEntry(clockOf(minutesOf(time) + minutes)), { shouldDirty: true });
         void form.trigger();
     }
 

@@ -1,7 +1,7 @@
 /** Tonight's wind-down time and how it was reached. */
 import { StyleSheet, View } from 'react-native';
 
-import { SETTLE_MINUTES, type WindDown } from '../../rules/windDown';
+import { isDaytime, SETTLE_MINUTES, type WindDown } from '../../rules/windDown';
 import { colours, radius, space } from '../../theme/tokens';
 import { clockText } from '../../utils/format';
 import { durationOf } from '../../utils/words';
@@ -20,7 +20,7 @@ function sleepWords({ basis, sleepMinutes }: WindDown): string {
 
 export default function WindDownCard({ windDown }: { windDown: WindDown }) {
     return (
-        <Card label="Tonight’s wind-down" tone="recovery">
+        <Card label={isDaytime(windDown.time) ? 'Your next wind-down' : 'Tonight’s wind-down'} tone="recovery">
             <Text variant="hero" allowFontScaling={false} style={styles.time}>
                 {clockText(windDown.time)}
             </Text>

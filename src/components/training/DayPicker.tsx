@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 
 import type { LocalDate } from '../../models/time';
 import { shiftDate } from '../../utils/dates';
-import { dayText } from '../../utils/format';
+import { pastDayText } from '../../utils/format';
 import Pills from '../ui/Pills';
 import CalendarSheet from './CalendarSheet';
 
@@ -19,8 +19,8 @@ export default function DayPicker({ today, value, onChange }: Props) {
     const recent = [today, shiftDate(today, -1)];
     const earlier = !recent.includes(value);
     const options = [
-        ...recent.map((date) => ({ value: date, label: dayText(date, today) })),
-        { value: 'earlier', label: earlier ? dayText(value, today) : 'Earlier…' },
+        ...recent.map((date) => ({ value: date, label: pastDayText(date, today) })),
+        { value: 'earlier', label: earlier ? pastDayText(value, today) : 'Earlier…' },
     ];
 
     function openCalendar() {

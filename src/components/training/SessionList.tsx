@@ -7,7 +7,7 @@ import type { Session } from '../../models/session';
 import type { LocalDate } from '../../models/time';
 import { loadOf } from '../../rules/load';
 import { GUTTER, space } from '../../theme/tokens';
-import { dayText, numberText } from '../../utils/format';
+import { numberText, pastDayText } from '../../utils/format';
 import Row from '../ui/Row';
 
 interface Shared {
@@ -25,7 +25,7 @@ interface Props extends Shared {
 const SessionRow = memo(function SessionRow({ session, today, onOpen }: Shared & { session: Session }) {
     const { type, date, minutes, rpe, rpeFrom, source } = session;
     const { icon, label } = SESSION_TYPES[type];
-    const when = `${dayText(date, today)}${source === 'health' ? ' · Imported' : ''}`;
+    const when = `${pastDayText(date, today)}${source === 'health' ? ' · Imported' : ''}`;
     const work = `${minutes} min · Effort ${rpe}${rpeFrom === 'estimate' ? ', estimated' : ''}`;
     return (
         <View style={styles.row}>

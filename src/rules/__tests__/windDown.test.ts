@@ -29,6 +29,7 @@ test.each([
     [[], '07:00'],
     [['06:28', '06:31', '06:40', '10:15', '06:20'], '06:30'],
     [['23:40', '23:58', '00:05', '00:20', '23:50'], '00:00'],
+    [['06:00', '06:10', '09:30', '13:55', '14:00', '14:10', '05:00'], '14:00'],
 ])('wakings at %j suggest %s', (wakings, suggested) => {
     expect(suggestedWakeTime(daysWith('wakeTime', wakings), TODAY)).toBe(suggested);
 });

@@ -9,7 +9,7 @@ import { SESSION_TYPES } from '../../data/sessionTypes';
 import { useToday } from '../../hooks/useClock';
 import { useHealth, useWorkoutAnswer, useWorkoutQuestions } from '../../hooks/useHealth';
 import type { Session } from '../../models/session';
-import { dayText } from '../../utils/format';
+import { pastDayText } from '../../utils/format';
 
 function headingOf({ type, minutes }: Session) {
     const { icon, label } = SESSION_TYPES[type];
@@ -17,7 +17,7 @@ function headingOf({ type, minutes }: Session) {
 }
 
 function SameWorkout({ imported, manual }: { imported: Session; manual: Session }) {
-    const day = dayText(imported.date, useToday());
+    const day = pastDayText(imported.date, useToday());
     const { storeName } = useHealth();
     const answer = useWorkoutAnswer(imported);
     const settled = useSettled();
@@ -45,7 +45,7 @@ function SameWorkout({ imported, manual }: { imported: Session; manual: Session 
 }
 
 function HowHard({ workout }: { workout: Session }) {
-    const day = dayText(workout.date, useToday());
+    const day = pastDayText(workout.date, useToday());
     const answer = useWorkoutAnswer(workout);
     const settled = useSettled();
     const rate = (rpe: number) => answer({ rpe, rpeFrom: 'player' }, `Effort saved as ${rpe}`);

@@ -13,14 +13,14 @@ import { useRoutes } from '../../hooks/useRoutes';
 import { useToast } from '../../hooks/useToast';
 import { useWindDown } from '../../hooks/useWindDown';
 import { wakeTimeForm } from '../../rules/forms';
-import { clockText } from '../../utils/format';
+import { clockEntry, clockText } from '../../utils/format';
 
 function Question() {
     const { reminder } = usePlayer();
     const { change } = useProfile();
     const routes = useRoutes();
     const toast = useToast();
-    const suggested = useWindDown().wakeTime;
+    const suggested = clockEntry(useWindDown().wakeTime);
     const decline = useAction(() => change({ reminderOn: false }));
 
     const form = useCheckedForm(wakeTimeForm, { wakeTime: suggested }, async ({ wakeTime }) => {

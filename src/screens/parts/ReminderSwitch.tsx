@@ -3,6 +3,7 @@ import Problem from '../../components/ui/Problem';
 import Row from '../../components/ui/Row';
 import { useAction } from '../../hooks/useAction';
 import { useReminder, useWindDown } from '../../hooks/useWindDown';
+import { isDaytime } from '../../rules/windDown';
 import { clockText } from '../../utils/format';
 
 export default function ReminderSwitch({ title }: { title: string }) {
@@ -17,7 +18,7 @@ export default function ReminderSwitch({ title }: { title: string }) {
                 icon="bell-outline"
                 tone="recovery"
                 title={title}
-                detail={setFor ? `Every night, around ${clockText(setFor)}` : 'Off'}
+                detail={setFor ? `Every ${isDaytime(setFor) ? 'day' : 'night'}, around ${clockText(setFor)}` : 'Off'}
                 toggle={{ on: setFor !== undefined, onChange: toggle.run }}
             />
             {blocked && (

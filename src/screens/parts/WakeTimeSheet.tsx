@@ -7,10 +7,13 @@ import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useProfile } from '../../hooks/usePlayer';
 import type { ClockTime } from '../../models/time';
 import { wakeTimeForm } from '../../rules/forms';
+import { clockEntry } from '../../utils/format';
 
 export default function WakeTimeSheet({ wakeTime, onClose }: { wakeTime: ClockTime; onClose(): void }) {
     const { change } = useProfile();
-    const form = useCheckedForm(wakeTimeForm, { wakeTime }, (values) => change(values).then(onClose));
+    const form = useCheckedForm(wakeTimeForm, { wakeTime: clockEntry(wakeTime) }, (values) =>
+        change(values).then(onClose),
+    );
     return (
         <Sheet title="When do you wake?" onClose={onClose}>
             <WakeTimeField form={form} />
