@@ -116,3 +116,21 @@ test('an imported workout like one added by hand asks whether they are the same'
     await expect(phone.text('Kept the one you added')).toBeVisible();
     await expect(phone.text(/Same as the one|How hard was it/)).toBeHidden();
 });
+
+test('a reading left alone in the night form stays the device’s, though it was revised meanwhile', async ({
+    phone,
+}) => {
+    await phone.startSeasoned();
+    await phone.tap('Why this score?');
+    await phone.tap('Edit last night');
+    await phone.field('Minutes').fill('40');
+
+    const samples = fixedSamples(EVENING);
+    for (const sample of samples.hrv.slice(-5)) sample.value = 70;
+    await phone.setStandIn('health', samples);
+    await phone.comeBack();
+    await expect(phone.page.getByLabel('Readiness 74 of 100')).toBeAttached();
+    await phone.tap('Save');
+    await phone.tap('Why this score?');
+    await expect(phone.text('70 ms · usual 62')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 /** The form that logs, corrects or deletes one night. */
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { NightReadings } from '../models/healthDay';
@@ -14,13 +15,16 @@ export function useNightForm(date: LocalDate) {
     const { journal } = usePlayer();
     const toast = useToast();
     const stored = useStore(journal.days, ({ rows }) => rows.find((day) => day.date === date));
+    // A health read can revise the night while the form still shows the earlier figures.
+    const [opened] = useState(stored);
     const { sleepMinutes = 0, restingHr, hrvMs } = withTyped(stored ?? { date });
     const text = (value: number | undefined) => (value ? String(value) : '');
 
     function save(readings: NightReadings) {
         // A reading left as the device gave it stays the device's, and so keeps its usual.
         const changed = Object.entries(readings).filter(
-            ([field, value]) => value !== undefined && value !== stored?.[field as keyof NightReadings],
+            ([field, value]) =>
+                value !== undefined && [opened, stored].every((day) => value !== day?.[field as keyof NightReadings]),
         );
         return saveTypedNight(journal, date, changed.length > 0 ? Object.fromEntries(changed) : undefined);
     }
