@@ -47,6 +47,7 @@ export function signalDetail(name: SignalName, { reading, usual, known }: Signal
 }
 
 export function loadDetail(load: Load): string {
+    if (load.ratio === 0) return 'No workouts in the 7 days before';
     return load.lacks ? LOAD_LACKS[load.lacks] : `${Number(load.ratio.toFixed(2))}× your usual week`;
 }
 

@@ -29,12 +29,18 @@ export function headlineOf({ signals }: Assessment, readiness: Readiness): strin
     return readiness.score >= 30 ? 'Below your usual' : 'Well below your usual';
 }
 
+/** A usual leaves today out, so a night just logged would otherwise seem not to have counted. */
+export function learningText(known: number, hasLastNight: boolean): string {
+    const count = `Learning your usual: ${known} of ${READINGS_FOR_USUAL} nights.`;
+    return hasLastNight ? `${count} Last night counts from tomorrow.` : count;
+}
+
 function thinDataReason({ signals }: Assessment): string | undefined {
     const all = Object.values(signals);
     if (all.some(isScored)) return undefined;
     const read = all.filter(({ reading }) => reading !== undefined);
     if (read.length === 0) return 'Last night is not in yet.';
-    return `Learning your usual: ${Math.max(...read.map(({ known }) => known))} of ${READINGS_FOR_USUAL} nights.`;
+    return learningText(Math.max(...read.map(({ known }) => known)), true);
 }
 
 function dataReason(readiness: Readiness): string | undefined {

@@ -1,7 +1,7 @@
 /** The last 7 nights against the player's usual. */
 import type { Signal } from '../../models/assessment';
-import { READINGS_FOR_USUAL } from '../../rules/signals';
 import type { TrendPoint } from '../../rules/trend';
+import { learningText } from '../../rules/verdict';
 import { shortDate, weekdayLetter } from '../../utils/format';
 import { durationOf } from '../../utils/words';
 import Bars from '../ui/Bars';
@@ -33,7 +33,7 @@ export default function NightsCard({ nights, sleep: { reading, usual, known }, o
                     <Text variant="detail">
                         {usual
                             ? `Dashed: your usual, from ${known} nights.`
-                            : `Learning your usual: ${known} of ${READINGS_FOR_USUAL} nights.`}
+                            : learningText(known, reading !== undefined)}
                     </Text>
                 </>
             )}

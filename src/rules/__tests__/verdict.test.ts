@@ -30,7 +30,11 @@ test.each([
         'HRV pushes it up; sleep pulls it down.',
     ],
     [assessed(steadyThen({ sleepMinutes: 300 }), [mark('neck', 'pain')]), 'Below your usual', 'Sleep pulls it down.'],
-    [assessed(daysWith('sleepMinutes', [400, 400], 400)), 'Early estimate', 'Learning your usual: 2 of 3 nights.'],
+    [
+        assessed(daysWith('sleepMinutes', [400, 400], 400)),
+        'Early estimate',
+        'Learning your usual: 2 of 3 nights. Last night counts from tomorrow.',
+    ],
     [
         assessed([], [mark('neck', 'pain')], [effort(1, 60)]),
         'Held down by pain',
@@ -48,6 +52,11 @@ test('a factor that gives no points says why', () => {
         'Not in yet',
         'No workouts logged yet',
     ]);
+});
+
+test('a week off is said in words, not as a ratio of 0', () => {
+    const day = assessed([], [], [effort(30, 90), effort(20, 90)]);
+    expect(breakdownOf(day, day.readiness, true).level.at(-1).detail).toBe('No workouts in the 7 days before');
 });
 
 test('the change since yesterday names each factor that moved', () => {
