@@ -1,11 +1,11 @@
 /** One room's Ask box: the question, the facts picked to go with it, and the past turns. */
 import { useState } from 'react';
-import * as z from 'zod';
 
 import { askRoutes } from '../../contract/ask';
 import type { StaffRole } from '../../contract/vocabulary';
-import { type AiTurn, aiTurnSchema } from '../models/aiTurn';
+import type { AiTurn } from '../models/aiTurn';
 import { factsFor } from '../rules/askFacts';
+import { AI_TURNS } from '../services/storage/formats';
 import { useAction } from './useAction';
 import { useCheckedForm } from './useCheckedForm';
 import { usePlayer, useStored } from './usePlayer';
@@ -15,12 +15,11 @@ import { useWatchedSpots } from './useStaffItems';
 import { useToast } from './useToast';
 
 const TURNS_KEPT = 20;
-const turnsSchema = z.array(aiTurnSchema);
 const questionForm = askRoutes.ask.body.pick({ question: true });
 
 /** Oldest first. */
 function useTurns(role: StaffRole) {
-    const { value: stored, update } = useStored({ name: `aiTurns/${role}`, schema: turnsSchema, empty: [] });
+    const { value: stored, update } = useStored({ ...AI_TURNS, name: `${AI_TURNS.name}/${role}` });
     const toast = useToast();
     // An answer may be urgent, so this visit's turns show even if they cannot be saved.
     const [fresh, setFresh] = useState<AiTurn[]>([]);

@@ -6,7 +6,7 @@ import type { RouteInput } from '../../contract/routes';
 import type { Match } from '../../contract/team';
 import { ApiError } from '../models/errors';
 import { activeLink, sharingOf } from '../rules/membership';
-import { MEMBERSHIP } from '../services/storage/clubFormats';
+import { MEMBERSHIP } from '../services/storage/formats';
 import { usePlayer, useProfile, useStored } from './usePlayer';
 
 const NO_MATCHES: Match[] = [];

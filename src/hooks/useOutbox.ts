@@ -8,7 +8,7 @@ import { type Message, outgoingMessage } from '../../contract/team';
 import type { Draft, Unsent } from '../models/club';
 import { PlayerError } from '../models/errors';
 import { unsentTo } from '../rules/membership';
-import { OUTBOX } from '../services/storage/clubFormats';
+import { OUTBOX } from '../services/storage/formats';
 import { useAction } from './useAction';
 import { usePlayer, useStored } from './usePlayer';
 import { useToast } from './useToast';

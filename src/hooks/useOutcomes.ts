@@ -3,7 +3,9 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { Intervention } from '../../contract/vocabulary';
-import { type HelpAnswer, OUTCOMES, saveAnswer, sendAnswers } from '../stores/outcomeActions';
+import type { HelpAnswer } from '../models/outcomes';
+import { OUTCOMES } from '../services/storage/formats';
+import { saveAnswer, sendAnswers } from '../stores/outcomeActions';
 import type { Player } from '../stores/playerStore';
 import { useAction } from './useAction';
 import { useNow } from './useClock';

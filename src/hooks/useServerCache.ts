@@ -3,14 +3,11 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import * as z from 'zod';
 
-import type { Format } from '../services/storage/vaultService';
+import { CACHE } from '../services/storage/formats';
 import type { Shelf } from '../stores/shelfStore';
 import { useWakings } from './useClock';
 import { usePlayer } from './usePlayer';
-
-const CACHE: Format<string | null> = { name: 'cache', schema: z.string().nullable(), empty: null };
 
 /** Raise it when a reply in the contract changes shape, so that older cached replies are dropped. */
 const CACHE_VERSION = '1';

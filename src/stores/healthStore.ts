@@ -4,18 +4,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { PlayerError } from '../models/errors';
 import { HEALTH_KINDS, HealthError, type HealthKind, type HealthReader, type HealthReport } from '../models/health';
-import { type HealthLog, healthLogSchema } from '../models/healthLog';
+import type { HealthLog } from '../models/healthLog';
 import { bookmarksAfterGrant } from '../rules/health/ranges';
-import type { Format } from '../services/storage/vaultService';
+import { HEALTH_LOG } from '../services/storage/formats';
 import { dateOf } from '../utils/dates';
 import { importHealth } from './healthImport';
 import type { Journal } from './journalStore';
-
-const HEALTH_LOG: Format<HealthLog> = {
-    name: 'health',
-    schema: healthLogSchema,
-    empty: { connected: false, bookmarks: {}, hrvDays: {}, zones: [] },
-};
 
 interface HealthState extends HealthReport, Pick<HealthReader, 'storeName' | 'accessHint' | 'openSettings'> {
     reading: boolean;

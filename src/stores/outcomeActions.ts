@@ -1,27 +1,10 @@
 /** The player's answers to "did it help?", and sending those that they share to Consensus. */
-import * as z from 'zod';
-
-import { consensusRoutes } from '../../contract/consensus';
-import { type Intervention, INTERVENTIONS } from '../../contract/vocabulary';
+import type { Intervention } from '../../contract/vocabulary';
 import type { PlayerApi } from '../models/api';
 import { errorCode } from '../models/errors';
-import type { Format } from '../services/storage/vaultService';
+import type { HelpAnswer, Outcome } from '../models/outcomes';
+import { OUTCOMES } from '../services/storage/formats';
 import type { Journal } from './journalStore';
-
-const outcomesSchema = z.object({
-    answers: z.partialRecord(z.enum(INTERVENTIONS), z.enum(['yes', 'no', 'unsure'])),
-    /** At most one for each intervention. */
-    waiting: z.array(consensusRoutes.sendOutcome.body),
-});
-type Outcomes = z.infer<typeof outcomesSchema>;
-type Outcome = Outcomes['waiting'][number];
-export type HelpAnswer = NonNullable<Outcomes['answers'][Intervention]>;
-
-export const OUTCOMES: Format<Outcomes> = {
-    name: 'outcomes',
-    schema: outcomesSchema,
-    empty: { answers: {}, waiting: [] },
-};
 
 const outcomesIn = (journal: Journal) => journal.shelf.open(OUTCOMES).getState();
 const isSharing = (journal: Journal) => journal.profile.getState().value.shareConsensus;

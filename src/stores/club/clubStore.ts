@@ -6,7 +6,7 @@ import type { PlayerApi } from '../../models/api';
 import type { Membership, Withdrawal } from '../../models/club';
 import { ApiError, errorCode } from '../../models/errors';
 import { isSameLink, sharingOf, withServerLink } from '../../rules/membership';
-import { MEMBERSHIP } from '../../services/storage/clubFormats';
+import { MEMBERSHIP } from '../../services/storage/formats';
 import { dateOf } from '../../utils/dates';
 import type { Journal } from '../journalStore';
 

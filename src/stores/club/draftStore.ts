@@ -2,7 +2,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Draft } from '../../models/club';
-import { DRAFT } from '../../services/storage/clubFormats';
+import { DRAFT } from '../../services/storage/formats';
 import type { Shelf } from '../shelfStore';
 
 /** Ten times what can be sent, so that an enormous paste cannot fill the phone's storage. */

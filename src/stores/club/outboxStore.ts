@@ -7,7 +7,7 @@ import type { PlayerApi } from '../../models/api';
 import type { Outgoing, Unsent } from '../../models/club';
 import { ApiError, PlayerError } from '../../models/errors';
 import { unsentTo } from '../../rules/membership';
-import { OUTBOX } from '../../services/storage/clubFormats';
+import { OUTBOX } from '../../services/storage/formats';
 import type { Shelf } from '../shelfStore';
 import type { ClubStore } from './clubStore';
 
