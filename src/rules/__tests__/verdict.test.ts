@@ -55,7 +55,7 @@ test('a factor that gives no points says why', () => {
 });
 
 test('a week off is said in words, not as a ratio of 0', () => {
-    const day = assessed([], [], [effort(30, 90), effort(20, 90)]);
+    const day = assessed([], [], [effort(30, 450), effort(20, 450)]);
     expect(breakdownOf(day, day.readiness, true).level.at(-1).detail).toBe('No workouts in the 7 days before');
 });
 
