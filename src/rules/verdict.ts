@@ -6,7 +6,7 @@ import { type Assessment, SIGNAL_NAMES } from '../models/assessment';
 import type { BodyMark } from '../models/body';
 import type { Readiness } from '../models/readiness';
 import { capitalise, listOf } from '../utils/words';
-import { PAIN_CAP, pointsOf } from './readiness';
+import { BASE_SCORE, PAIN_CAP, pointsOf } from './readiness';
 import { isScored, isShortSleep, READINGS_FOR_USUAL } from './signals';
 
 const USUAL_FROM = 45;
@@ -52,7 +52,9 @@ function dataReason(readiness: Readiness): string | undefined {
             .map((name) => FACTOR_WORDS[name]);
         return names.length === 0 ? [] : [`${listOf(names)} ${names.length === 1 ? one : several}`];
     }
-    const clauses = [...clause(1, 'pushes it up', 'push it up'), ...clause(-1, 'pulls it down', 'pull it down')];
+    const up = clause(1, 'pushes it up', 'push it up');
+    const down = clause(-1, 'pulls it down', 'pull it down');
+    const clauses = readiness.dataScore < BASE_SCORE ? [...down, ...up] : [...up, ...down];
     return clauses.length === 0 ? undefined : `${capitalise(clauses.join('; '))}.`;
 }
 

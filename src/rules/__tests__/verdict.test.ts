@@ -27,7 +27,7 @@ test.each([
     [
         assessed(steadyThen({ sleepMinutes: 300, hrvMs: 63 })),
         'Below your usual',
-        'HRV pushes it up; sleep pulls it down.',
+        'Sleep pulls it down; HRV pushes it up.',
     ],
     [assessed(steadyThen({ sleepMinutes: 300 }), [mark('neck', 'pain')]), 'Below your usual', 'Sleep pulls it down.'],
     [
