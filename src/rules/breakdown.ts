@@ -73,15 +73,27 @@ export function breakdownOf({ signals, load, marks }: Assessment, readiness: Rea
     };
 }
 
+/** Points also move when a reading is missing or the cap has less to take off, which is no change in the body. */
+function caveatOn(name: FactorName, { signals, marks }: Assessment, isToday: boolean): string {
+    if (name === 'painCap') return marks.some(({ feel }) => feel === 'pain') ? ' (pain is open)' : '';
+    if (!SIGNAL_NAMES.some((signal) => signal === name && signals[signal].reading === undefined)) return '';
+    return isToday ? ' (not in yet)' : ' (no reading)';
+}
+
 /** For example "Up 8 on yesterday: HRV +11, sleep +7, soreness −10." */
-export function changeSince(earlier: Readiness | undefined, readiness: Readiness, isToday: boolean): string {
+export function changeSince(
+    earlier: Readiness | undefined,
+    day: Assessment,
+    readiness: Readiness,
+    isToday: boolean,
+): string {
     const when = isToday ? 'yesterday' : 'the day before';
     if (!earlier) return `No score ${when} to compare with.`;
 
     const moves = FACTOR_NAMES.map((name) => ({ name, moved: pointsOf(readiness, name) - pointsOf(earlier, name) }))
         .filter(({ moved }) => moved !== 0)
         .sort((a, b) => b.moved - a.moved)
-        .map(({ name, moved }) => `${FACTOR_WORDS[name]}\u00a0${signed(moved)}`);
+        .map(({ name, moved }) => `${FACTOR_WORDS[name]}\u00a0${signed(moved)}${caveatOn(name, day, isToday)}`);
     const change = readiness.score - earlier.score;
     const total = change === 0 ? `Same as ${when}` : `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on ${when}`;
     return moves.length === 0 ? `${total}.` : `${total}: ${moves.join(', ')}.`;

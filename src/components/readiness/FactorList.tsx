@@ -39,7 +39,7 @@ export default function FactorList({ assessment, readiness, dayBefore, isToday, 
 
     return (
         <>
-            <Text variant="detail">{changeSince(dayBefore, readiness, isToday)}</Text>
+            <Text variant="detail">{changeSince(dayBefore, assessment, readiness, isToday)}</Text>
             <Figure label="Every day starts at" value={BASE_SCORE} />
             {group('Pushing it up', up)}
             {group('Pulling it down', down)}

@@ -92,7 +92,7 @@ describe('for any data and marks', () => {
             const words = [
                 headlineOf(day, readiness),
                 reasonOf(day, readiness),
-                changeSince(assessed(DATA_80).readiness, readiness, true),
+                changeSince(assessed(DATA_80).readiness, day, readiness, true),
             ];
             for (const text of [...details, ...words]) expect(text).not.toMatch(/NaN|undefined|Infinity|^$/);
         }));

@@ -3,6 +3,7 @@ import { disagreementOf, headlineOf, reasonOf, scoreTone } from '../verdict';
 import { assessed, DATA_80, daysWith, effort, mark, steadyThen } from './coreBuilders';
 
 const plain = (text) => text.replaceAll('\u00a0', ' ');
+const change = (before, day) => plain(changeSince(before.readiness, day, day.readiness, true));
 
 test.each([
     [65, 'Above your usual', 'accent'],
@@ -60,13 +61,19 @@ test('a week off is said in words, not as a ratio of 0', () => {
 });
 
 test('the change since yesterday names each factor that moved', () => {
-    const yesterday = assessed(steadyThen({ sleepMinutes: 525 })).readiness;
-    const today = assessed(DATA_80, [mark('neck', 'sore')]).readiness;
-    expect(plain(changeSince(yesterday, today, true))).toBe(
-        'Up 10 on yesterday: sleep +10, resting heart rate +10, soreness −10.',
+    const yesterday = assessed(steadyThen({ sleepMinutes: 525 }));
+    const today = assessed(DATA_80, [mark('neck', 'sore')]);
+    expect(change(yesterday, today)).toBe('Up 10 on yesterday: sleep +10, resting heart rate +10, soreness −10.');
+    expect(change(today, today)).toBe('Same as yesterday.');
+    expect(change({}, today)).toBe('No score yesterday to compare with.');
+});
+
+test('a missing reading, or a pain cap with less to take off, does not pass for getting better', () => {
+    const pain = [mark('leftHamstring', 'pain')];
+    const yesterday = assessed(steadyThen({ sleepMinutes: 525, restingHr: 54 }), pain);
+    expect(change(yesterday, assessed(steadyThen({ sleepMinutes: 300 }), pain))).toBe(
+        'Down 10 on yesterday: resting heart rate +10 (not in yet), pain cap +10 (pain is open), sleep −30.',
     );
-    expect(changeSince(today, today, true)).toBe('Same as yesterday.');
-    expect(changeSince(undefined, today, true)).toBe('No score yesterday to compare with.');
 });
 
 describe('feel and data disagree', () => {
