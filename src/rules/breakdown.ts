@@ -48,7 +48,11 @@ export function signalDetail(name: SignalName, { reading, usual, known }: Signal
 
 export function loadDetail(load: Load): string {
     if (load.ratio === 0) return 'No workouts in the 7 days before';
-    return load.lacks ? LOAD_LACKS[load.lacks] : `${Number(load.ratio.toFixed(2))}× your usual week`;
+    if (load.lacks) return LOAD_LACKS[load.lacks];
+    // Rounded away from the range that earns points, so that 1.304 does not read as 1.3, nor 1.503 as 1.5.
+    const outwards = load.ratio > 1 ? Math.ceil : Math.floor;
+    const round = load.points > 0 ? Math.round : outwards;
+    return `${round(Number((load.ratio * 100).toFixed(6))) / 100}× your 4-week average`;
 }
 
 export function breakdownOf({ signals, load, marks }: Assessment, readiness: Readiness, isToday: boolean) {

@@ -65,7 +65,8 @@ function limitOn(date: LocalDate, { today, score, ratio, spots }: PlanInput): Re
     const slow = spots.find(({ flagged }) => flagged);
     if (slow) return { kind: 'light', why: `Your ${REGIONS[slow.region].name} is slow to recover` };
     if (score !== undefined && score < LOW_SCORE) return { kind: 'light', why: `Your score is under ${LOW_SCORE}` };
-    if (isLoadSpike({ ratio })) return { kind: 'light', why: 'Your last 7 days were far heavier than usual' };
+    if (isLoadSpike({ ratio }))
+        return { kind: 'light', why: 'Your last 7 days were far heavier than your 4-week average' };
     return undefined;
 }
 

@@ -20,7 +20,7 @@ const SCORING: Record<DataFactor, string> = {
     sleep: 'More sleep than your usual adds up to 20 points, and less takes up to 20 off.',
     hrv: 'Heart rate variability above your usual adds up to 20 points, and below it takes up to 20 off. It is compared only with readings from the same source.',
     restingHr: 'A resting heart rate below your usual adds up to 10 points, and above it takes up to 10 off.',
-    load: 'Load is minutes × effort. A week from 0.8 to 1.3 times your usual adds 5 points, and one over 1.5 times takes 20 off. A session counts from the next day. This does not predict injury.',
+    load: 'Load is minutes × effort. A week from 0.8 to 1.3 times the average of your last 4 adds 5 points, and one over 1.5 times takes 20 off. A session counts from the next day. This does not predict injury.',
 };
 
 export default function FactorTrend({ factor, assessment, isToday, points }: Props) {

@@ -10,7 +10,7 @@ const LABELS: Record<StaffItem['kind'], string> = {
     pain: 'Open pain',
     slow: 'Slow recovery',
     upkeep: 'Today’s upkeep',
-    load: 'Heavy week',
+    load: 'Jump in load',
     sleep: 'Short night',
 };
 

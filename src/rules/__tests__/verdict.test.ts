@@ -1,4 +1,4 @@
-import { breakdownOf, changeSince } from '../breakdown';
+import { breakdownOf, changeSince, loadDetail } from '../breakdown';
 import { disagreementOf, headlineOf, reasonOf, scoreTone } from '../verdict';
 import { assessed, DATA_80, daysWith, effort, mark, steadyThen } from './coreBuilders';
 
@@ -58,6 +58,16 @@ test('a factor that gives no points says why', () => {
 test('a week off is said in words, not as a ratio of 0', () => {
     const day = assessed([], [], [effort(30, 450), effort(20, 450)]);
     expect(breakdownOf(day, day.readiness, true).level.at(-1).detail).toBe('No workouts in the 7 days before');
+});
+
+test.each([
+    [0.797, 0, '0.79'],
+    [1.003, 5, '1'],
+    [1.304, 0, '1.31'],
+    [1.503, -20, '1.51'],
+    [2.2, -20, '2.2'],
+])('a ratio of %d, worth %d, reads as %s and names what it is set against', (ratio, points, shown) => {
+    expect(loadDetail({ ratio, points })).toBe(`${shown}× your 4-week average`);
 });
 
 test('the change since yesterday names each factor that moved', () => {
