@@ -18,6 +18,7 @@ const STEPS = {
     pain: `Rest it, and mark it better once it has gone. ${PAIN_ADVICE}`,
     slow: 'Ease off whatever makes it worse, and keep marking it each day.',
     physio: 'Have a physio look at it, and tell them how long it has lasted.',
+    again: 'It was slow to recover in the last 90 days. Tell a physio that it has come back.',
     load: 'Pick one session in the next few days to shorten or drop.',
     sleep: 'Keep caffeine to the start of your day, and wind down on time tonight.',
 };
@@ -50,8 +51,12 @@ function needsOf(spot: WatchedSpot, date: LocalDate): Need[] {
     const needs: Need[] = [];
     if (inPain) needs.push({ kind: 'pain', region, text: `Pain in your ${name} is still open`, step: STEPS.pain });
     if (flagged) {
-        const text = `Your ${name} is slow to recover: ${countOf(daysSore, 'day')} sore`;
+        const state = showPhysio ? 'worth showing a physio' : 'slow to recover';
+        const text = `Your ${name} is ${state}: ${countOf(daysSore, 'day')} sore`;
         needs.push({ kind: 'slow', region, text, step: showPhysio ? STEPS.physio : STEPS.slow });
+    } else if (showPhysio && !inPain) {
+        const text = `Your ${name} is sore again, and worth showing a physio`;
+        needs.push({ kind: 'slow', region, text, step: STEPS.again });
     }
     const upkeep = flagged && !inPain && upkeepOn(date, spot);
     if (upkeep) {

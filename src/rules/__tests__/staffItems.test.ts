@@ -56,6 +56,13 @@ test('the next step for a slow spot becomes a physio once it is worth showing on
     expect(itemsFor(spot('leftShin', { showPhysio: true }))[0].step).toContain('physio');
 });
 
+test.each([
+    [{ daysSore: 7 }, 'Your left quad is worth showing a physio: 7 days sore.'],
+    [{ daysSore: 1, flagged: false }, 'Your left quad is sore again, and worth showing a physio.'],
+])('a spot that is worth showing a physio never leaves the day covered: %j', (more, summary) => {
+    expect(openSummary(itemsFor(spot('leftQuad', { showPhysio: true, ...more })), 'medical')).toContain(summary);
+});
+
 test('every region has upkeep except the head, chest and abdomen', () => {
     expect(partsWhere((region) => !upkeepFor(region))).toEqual(new Set(['head', 'chest', 'abdomen']));
 });
