@@ -89,9 +89,14 @@ export function staffItemsOf(
     });
 }
 
+/** Upkeep is named only in its room, where its warning comes first. */
+function briefOf({ upkeep, text }: StaffItem): string {
+    return upkeep ? `There are ${upkeep.minutes} minutes of upkeep to do.` : `${text}.`;
+}
+
 /** A role's open items in a line or two, if it has any. */
 export function openSummary(items: readonly StaffItem[], role: StaffRole): string | undefined {
-    const texts = items.filter((item) => item.role === role && !item.done).map(({ text }) => `${text}.`);
+    const texts = items.filter((item) => item.role === role && !item.done).map(briefOf);
     if (texts.length === 0) return undefined;
     return texts.length > 2 ? `${texts[0]} And ${texts.length - 1} more.` : texts.join(' ');
 }

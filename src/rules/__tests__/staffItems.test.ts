@@ -72,6 +72,10 @@ test('the swollen-leg sign goes before upkeep for the calf, quad and hamstring',
     expect(warned).toEqual(new Set(['calf', 'quad', 'hamstring']));
 });
 
+test('a summary, which has no room for that sign, does not say what the upkeep is', () => {
+    expect(openSummary([upkeepFor('leftHamstring')], 'medical')).toBe('There are 3 minutes of upkeep to do.');
+});
+
 test('over a few days, upkeep offers every intervention that Consensus counts', () => {
     const offered = REGION_IDS.flatMap((region) =>
         [3, 4, 5].flatMap((days) => upkeepFor(region, { since: ago(days) })?.upkeep.intervention ?? []),
