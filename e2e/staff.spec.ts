@@ -1,4 +1,6 @@
 /** The staff rooms: slow recovery, today's items and the 7-day plan. */
+import { addHours } from 'date-fns/addHours';
+
 import { expect, test } from './support/fixtures';
 import { openRoom, tickBox } from './support/staff';
 
@@ -101,4 +103,8 @@ test('the plan has nothing to go on at first, then counts from the club’s matc
     await expect(phone.text('A match is 3 days away')).toBeVisible();
     const days = await page.getByRole('img', { name: /: \w+$/ }).evaluateAll((all) => all.map((day) => day.ariaLabel));
     expect(days.map((day) => day.split(': ')[1]).join(' ')).toBe('Hard Moderate Light Match Light Rest Moderate');
+
+    await phone.comeBack(addHours(kickoff, 3));
+    await expect(phone.text('Match day')).toBeVisible();
+    await expect(phone.text('Next match')).toBeHidden();
 });

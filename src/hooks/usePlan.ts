@@ -1,4 +1,4 @@
-/** The 7-day plan, and the match that it leads to. */
+/** The 7-day plan from today. */
 import { useMemo } from 'react';
 
 import { planOf } from '../rules/plan';
@@ -19,7 +19,6 @@ export function usePlan() {
         return {
             today,
             plan: planOf({ today, matchDates, sessions, spots, score: readiness?.score, ratio: load.ratio }),
-            nextMatch: matches[matchDates.findIndex((date) => date >= today)],
         };
     }, [today, matches, sessions, spots, readiness, load]);
 }

@@ -43,7 +43,8 @@ const weight = (band: Band) => BANDS.indexOf(band);
 
 /** Only a match near the day has a say in it, or next week's would always take away this week's hard day. */
 function byMatches(date: LocalDate, matchDates: readonly LocalDate[]): Reasoned | undefined {
-    if (matchDates.includes(date)) return { kind: 'match', why: 'Your club has a match today, so there is no band.' };
+    if (matchDates.includes(date))
+        return { kind: 'match', why: 'Your club has a match today, so nothing else is planned.' };
     return matchDates
         .flatMap((match) => AROUND_A_MATCH.get(daysBetween(match, date)) ?? [])
         .sort((a, b) => weight(a.kind) - weight(b.kind))[0];
@@ -72,7 +73,7 @@ function limitOn(date: LocalDate, { today, score, ratio, spots }: PlanInput): Re
 
 function within(day: Reasoned, limit: Reasoned<Band> | undefined): Reasoned {
     if (!limit) return day;
-    if (day.kind === 'match') return { ...day, why: `${limit.why}. Tell your physio or coach before kick-off.` };
+    if (day.kind === 'match') return { ...day, why: `${limit.why}. Tell your physio or coach today.` };
     if (day.kind !== 'unplanned' && weight(day.kind) < weight(limit.kind)) return day;
     const outcome = limit.kind === 'rest' ? 'today is rest and no day is more than light' : 'today is light at most';
     return { kind: limit.kind, why: `${limit.why}, so ${outcome}.` };

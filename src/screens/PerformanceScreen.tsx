@@ -5,13 +5,17 @@ import Card from '../components/ui/Card';
 import Row from '../components/ui/Row';
 import Text from '../components/ui/Text';
 import { DAY_KINDS } from '../data/bands';
+import { useNow } from '../hooks/useClock';
+import { useMatches } from '../hooks/useClub';
 import { usePlan } from '../hooks/usePlan';
 import type { ScreenProps } from '../models/routes';
+import { nextMatch } from '../rules/matchday';
 import { instantText } from '../utils/format';
 import Room from './staff/Room';
 
 export default function PerformanceScreen({ navigation }: ScreenProps<'Performance'>) {
-    const { today, plan, nextMatch } = usePlan();
+    const { today, plan } = usePlan();
+    const match = nextMatch(useMatches(), useNow());
     return (
         <Room staff="performance">
             <Card label="Today’s plan" tone="performance">
@@ -29,12 +33,12 @@ export default function PerformanceScreen({ navigation }: ScreenProps<'Performan
                 )}
             </Card>
             <PlanCard plan={plan} today={today} />
-            {nextMatch && (
+            {match && (
                 <Row
                     icon={DAY_KINDS.match.icon}
                     tone="performance"
-                    title={`Next match: ${nextMatch.opponent}`}
-                    detail={instantText(nextMatch.kickoff, today)}
+                    title={`Next match: ${match.opponent}`}
+                    detail={instantText(match.kickoff, today)}
                 />
             )}
         </Room>

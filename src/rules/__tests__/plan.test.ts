@@ -73,7 +73,7 @@ describe('limits', () => {
     test('pain on match day is named, with whom to tell', () => {
         expect(plan({ matchDates: inDays(0), spots: [spot({ inPain: true })] }).today).toEqual({
             kind: 'match',
-            why: 'Pain in your left calf is open. Tell your physio or coach before kick-off.',
+            why: 'Pain in your left calf is open. Tell your physio or coach today.',
         });
     });
 });
