@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { planOf } from '../rules/plan';
 import { dateOf } from '../utils/dates';
 import { useMatches } from './useClub';
-import { useSessions } from './usePlayer';
+import { useBody, useSessions } from './usePlayer';
 import { useAssessment } from './useReadiness';
 import { useWatchedSpots } from './useStaffItems';
 
@@ -13,12 +13,13 @@ export function usePlan() {
     const matches = useMatches();
     const sessions = useSessions();
     const spots = useWatchedSpots();
+    const { marks } = useBody();
 
     return useMemo(() => {
         const matchDates = matches.map(({ kickoff }) => dateOf(Date.parse(kickoff)));
         return {
             today,
-            plan: planOf({ today, matchDates, sessions, spots, score: readiness?.score, ratio: load.ratio }),
+            plan: planOf({ today, matchDates, sessions, spots, marks, score: readiness?.score, ratio: load.ratio }),
         };
-    }, [today, matches, sessions, spots, readiness, load]);
+    }, [today, matches, sessions, spots, marks, readiness, load]);
 }

@@ -1,14 +1,19 @@
 /** The 7-day plan of load bands, and why today is what it is. It describes load, and never clears anyone. */
 import { REGIONS } from '../../contract/regions';
 import { type Band, BANDS, type DayKind } from '../data/bands';
+import type { BodyMark } from '../models/body';
 import type { LocalDate } from '../models/time';
 import { datesEnding, daysBetween, shiftDate } from '../utils/dates';
 import type { WatchedSpot } from './episodes';
 import { type Effort, isLoadSpike } from './load';
+import { lastDayOf } from './marks';
 import { usualBands } from './usualWeek';
 
 const PLAN_DAYS = 7;
 const LOW_SCORE = 40;
+/** Pain that was open this long is followed by a week with no hard day. */
+const LASTING_PAIN_DAYS = 3;
+const EASING_DAYS = 7;
 
 interface PlanInput {
     today: LocalDate;
@@ -17,6 +22,8 @@ interface PlanInput {
     score?: number;
     ratio?: number;
     spots: readonly Pick<WatchedSpot, 'region' | 'flagged' | 'inPain'>[];
+    /** Resolved ones included. */
+    marks: readonly BodyMark[];
 }
 
 interface Reasoned<Kind = DayKind> {
@@ -55,6 +62,16 @@ function byHabit(band: Band | undefined): Reasoned {
     return { kind: band, why: `This is usually a ${band} day for you.` };
 }
 
+function easedAfterPain(day: Reasoned, date: LocalDate, marks: readonly BodyMark[]): Reasoned {
+    const recent = marks
+        .filter(({ feel, resolvedAt }) => feel === 'pain' && resolvedAt)
+        .filter((pain) => daysBetween(pain.date, lastDayOf(pain)) >= LASTING_PAIN_DAYS)
+        .find((pain) => daysBetween(lastDayOf(pain), date) <= EASING_DAYS);
+    if (day.kind !== 'hard' || !recent) return day;
+    const { name } = REGIONS[recent.region];
+    return { kind: 'moderate', why: `Your ${name} was in pain in the last week, so no day is hard yet.` };
+}
+
 /** The most that a day can be. Its `why` is a clause. */
 function limitOn(date: LocalDate, { today, score, ratio, spots }: PlanInput): Reasoned<Band> | undefined {
     const hurting = spots.find(({ inPain }) => inPain);
@@ -80,7 +97,7 @@ function within(day: Reasoned, limit: Reasoned<Band> | undefined): Reasoned {
 }
 
 export function planOf(input: PlanInput): Plan {
-    const { today, matchDates, sessions } = input;
+    const { today, matchDates, sessions, marks } = input;
     const dates = datesEnding(shiftDate(today, PLAN_DAYS - 1), PLAN_DAYS);
     const nearMatch = dates.some((date) => byMatches(date, matchDates));
     const usual = usualBands(sessions, today, dates);
@@ -89,7 +106,8 @@ export function planOf(input: PlanInput): Plan {
         const otherwise: Reasoned = nearMatch
             ? { kind: 'moderate', why: 'No match is close enough to change today.' }
             : byHabit(usual?.[dates.indexOf(date)]);
-        return within(byMatches(date, matchDates) ?? otherwise, limitOn(date, input));
+        const planned = easedAfterPain(byMatches(date, matchDates) ?? otherwise, date, marks);
+        return within(planned, limitOn(date, input));
     }
 
     const withoutMatch = usual ? 'weekdays' : 'nothing';

@@ -2,10 +2,10 @@ import * as fc from 'fast-check';
 
 import { BANDS } from '../../data/bands';
 import { planOf } from '../plan';
-import { ago, anyRegion, anySessions, SEEDED, TODAY } from './coreBuilders';
+import { ago, anyRegion, anySessions, mark, noon, SEEDED, TODAY } from './coreBuilders';
 
 const inDays = (...days) => days.map((day) => ago(-day));
-const plan = (input) => planOf({ today: TODAY, matchDates: [], sessions: [], spots: [], ...input });
+const plan = (input) => planOf({ today: TODAY, matchDates: [], sessions: [], spots: [], marks: [], ...input });
 const kinds = (input) => plan(input).days.map(({ kind }) => kind);
 const week = (input) => kinds(input).join(' ');
 const trained = (rpe, ...daysAgo) => daysAgo.map((days) => ({ date: ago(days), minutes: 60, rpe }));
@@ -68,6 +68,16 @@ describe('limits', () => {
 
     test('open pain makes today rest and no day more than light', () => {
         expect(week({ matchDates, spots: [spot({ inPain: true })] })).toBe('rest light light match light rest light');
+    });
+
+    test.each([
+        [11, 1, 'moderate'],
+        [10, 7, 'moderate'],
+        [11, 8, 'hard'],
+        [3, 1, 'hard'],
+    ])('pain from %i days ago until %i days ago leaves a hard day %s', (from, until, kind) => {
+        const marks = [mark('leftHamstring', 'pain', from, { resolvedAt: noon(ago(until)) })];
+        expect(week({ matchDates, marks })).toBe(`${kind} moderate light match light rest moderate`);
     });
 
     test('pain on match day is named, with whom to tell', () => {
