@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { HOUR_MS } from '../../utils/dates';
-import { marksOpenOn, openMarks, withMark, withResolved, withUndone } from '../marks';
+import { marksOpenOn, marksToAskAbout, openMarks, withMark, withResolved, withUndone } from '../marks';
 import { bodyStateOf, recoveringUntil } from '../muscles';
 import { ago, anyFeel, mark, noon, SEEDED, TODAY } from './coreBuilders';
 
@@ -96,4 +96,13 @@ describe('the body', () => {
             head: { status: 'ready', hatched: false, outlined: false },
         });
     });
+});
+
+test('soreness that became pain is asked about once, as pain', () => {
+    const sore = [mark('leftHamstring', 'sore', 2), mark('neck', 'sore', 1)];
+    const pain = (daysAgo) => mark('leftHamstring', 'pain', daysAgo);
+    const asked = (...open) => marksToAskAbout(open, TODAY).map(({ region, feel }) => `${region} ${feel}`);
+    expect(asked(pain(1), ...sore)).toEqual(['leftHamstring pain', 'neck sore']);
+    expect(asked(pain(0), ...sore)).toEqual(['neck sore']);
+    expect(asked(...sore)).toEqual(['leftHamstring sore', 'neck sore']);
 });

@@ -10,7 +10,7 @@ import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useMarkActions, useOpenMarks } from '../../hooks/useMarks';
 import type { BodyMark } from '../../models/body';
-import { isFromToday } from '../../rules/marks';
+import { marksToAskAbout } from '../../rules/marks';
 import { markedWhen } from '../body/markWords';
 
 function Question({ mark }: { mark: BodyMark }) {
@@ -46,7 +46,7 @@ function Question({ mark }: { mark: BodyMark }) {
 
 export default function StillOpenCards() {
     const today = useToday();
-    const earlier = useOpenMarks().filter((mark) => !isFromToday(mark, today));
+    const earlier = marksToAskAbout(useOpenMarks(), today);
     // The count is in the key so that a card sliding under the thumb waits out a double tap.
     return earlier.map((mark) => <Question key={`${mark.id} of ${earlier.length}`} mark={mark} />);
 }
