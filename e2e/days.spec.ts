@@ -88,3 +88,18 @@ test.describe('in flight', () => {
         await expect(phone.button(/^Football.*Sat,? 20 Feb/)).toBeVisible();
     });
 });
+
+test('a new day opens on its score and body, above any question about a workout', async ({ phone, page }) => {
+    const start = Date.parse('2027-01-09T15:00:00Z');
+    await page.clock.install({ time: '2027-01-09T19:00:00Z' });
+    await phone.setStandIn('health', {
+        workouts: [{ id: 'match', source: 'watch', type: 'football', start, end: start + 90 * 60_000 }],
+    });
+    await phone.signUp('seasoned');
+    await phone.button('No reminder').scrollIntoViewIfNeeded();
+
+    await phone.comeBack('2027-01-10T07:30:00Z');
+    await expect(phone.button('Today: score 50')).toBeInViewport();
+    await expect(phone.button(/Open the body map/)).toBeInViewport({ ratio: 1 });
+    await expect(phone.text('How hard was it?')).toBeVisible();
+});

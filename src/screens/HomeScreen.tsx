@@ -23,18 +23,20 @@ function EachGuarded({ children }: { children: ReactNode }) {
 
 export default function HomeScreen() {
     const { health } = usePlayer();
+    const today = useToday();
+    // Keyed so that each day opens at its score, wherever the last was left scrolled.
     return (
-        <Screen title={longDate(useToday())} onRefresh={() => health.getState().refresh()}>
+        <Screen key={today} title={longDate(today)} onRefresh={() => health.getState().refresh()}>
             <EachGuarded>
                 <StorageNotices />
                 <ScoreSection />
                 <HealthNotices />
                 <StillOpenCards />
                 <Disagreement />
-                <ImportedWorkoutCard />
                 <BodySection />
                 <StaffSummary />
                 <ReviewCard />
+                <ImportedWorkoutCard />
                 <WakeTimeCard />
             </EachGuarded>
         </Screen>
