@@ -1,9 +1,13 @@
-/** The next match, and the regions that are recovering set against its kick-off. */
+/** The club's current notes, the next match, and the regions that are recovering set against its kick-off. */
 import type { RegionId } from '../../contract/regions';
-import type { Match } from '../../contract/team';
+import type { ClubNote, Match } from '../../contract/team';
 import type { Session } from '../models/session';
+import type { LocalDate } from '../models/time';
 import { dateOf, daysBetween } from '../utils/dates';
 import { recoveringUntil } from './muscles';
+
+/** After this, a note to everyone, such as a lighter week, no longer speaks of the next match. */
+const NOTE_DAYS = 14;
 
 /** The regions whose 48 hours end at the same instant. */
 export interface RecoveringGroup {
@@ -15,6 +19,15 @@ export interface RecoveringGroup {
 
 /** `days` counts calendar days where the phone is, so 0 is today however many hours remain. */
 export type NextMatch = Match & { days: number };
+
+/** Of `notes`, newest first, the latest to everyone and the latest to this player, which stands until staff end it. */
+export function currentNotes(notes: readonly ClubNote[], today: LocalDate): ClubNote[] {
+    return notes
+        .filter((note) => note === notes.find(({ personal }) => personal === note.personal))
+        .filter(
+            ({ personal, createdAt }) => personal || daysBetween(dateOf(Date.parse(createdAt)), today) <= NOTE_DAYS,
+        );
+}
 
 export function nextMatch(matches: readonly Match[], now: number): NextMatch | undefined {
     const match = matches.find(({ kickoff }) => Date.parse(kickoff) > now);

@@ -1,4 +1,4 @@
-import { nextMatch, recoveringAgainst } from '../matchday';
+import { currentNotes, nextMatch, recoveringAgainst } from '../matchday';
 
 const at = Date.parse;
 
@@ -30,4 +30,15 @@ test('each recovering region is listed once, by when its latest 48 hours end', (
         { beforeKickoff: true, regions: ['leftGroin', 'rightGroin'] },
     ]);
     expect(recoveringAgainst(undefined, sessions, now)[0].beforeKickoff).toBeUndefined();
+});
+
+test('a note to everyone leads Matchday for two weeks, and one to the player until it is replaced', () => {
+    const notes = [
+        { text: 'Lighter week', personal: false, createdAt: '2026-11-02T09:00Z' },
+        { text: 'No sprinting', personal: true, createdAt: '2026-11-01T09:00Z' },
+        { text: 'See the physio', personal: true, createdAt: '2026-10-30T09:00Z' },
+    ];
+    const shownOn = (date) => currentNotes(notes, date).map(({ text }) => text);
+    expect(shownOn('2026-11-16')).toEqual(['Lighter week', 'No sprinting']);
+    expect(shownOn('2026-11-17')).toEqual(['No sprinting']);
 });
