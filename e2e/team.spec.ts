@@ -30,6 +30,12 @@ test('acceptance 7: Matchday counts down 3 days and lists recovering regions', a
     await expect(phone.text('3 days to go')).toBeVisible();
 });
 
+test('a spot that Medical has flagged counts as still recovering on Matchday', async ({ phone, club }) => {
+    await phone.signUp('hamstring');
+    await club.join('Not now');
+    await expect(phone.text(/^Slow to recover: 4 days sore$/)).toBeVisible();
+});
+
 test('acceptance 8: with bookings off, Bookings says "Not turned on by your club"', async ({ phone, club }) => {
     await club.set('bookings_on = false');
     await phone.startEmpty();

@@ -12,6 +12,7 @@ import { useNow, useToday } from '../../hooks/useClock';
 import { useTeamQuery } from '../../hooks/useClub';
 import { useOpenMarks } from '../../hooks/useMarks';
 import { useSessions } from '../../hooks/usePlayer';
+import { useWatchedSpots } from '../../hooks/useStaffItems';
 import { nextMatch, recoveringAgainst } from '../../rules/matchday';
 
 function OpenPain() {
@@ -37,6 +38,7 @@ export default function Matchday({ clubName }: { clubName: string }) {
     const matches = useTeamQuery('matches', {});
     const notes = useTeamQuery('notes', {});
     const sessions = useSessions();
+    const slow = useWatchedSpots().filter(({ flagged, inPain }) => flagged && !inPain);
     const now = useNow();
     const today = useToday();
     const match = nextMatch(matches.data ?? [], now);
@@ -54,7 +56,7 @@ export default function Matchday({ clubName }: { clubName: string }) {
                     <ClubNotes notes={notes.data ?? []} today={today} />
                     <Countdown clubName={clubName} match={match} today={today} />
                     <OpenPain />
-                    <RecoveringCard groups={recoveringAgainst(match, sessions, now)} today={today} />
+                    <RecoveringCard slow={slow} groups={recoveringAgainst(match, sessions, now)} today={today} />
                     <Text variant="caption" centred>
                         {DISCLAIMER}
                     </Text>
