@@ -3,8 +3,8 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
+import FixedText from '../components/ui/FixedText';
 import Icon from '../components/ui/Icon';
-import Text from '../components/ui/Text';
 import Touchable from '../components/ui/Touchable';
 import type { IconName } from '../models/icon';
 import type { TabRoutes } from '../models/routes';
@@ -20,7 +20,7 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
 
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
-        <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View testID="tab bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
             <LinearGradient
                 colors={[colours.accent, `${colours.accent}33`, colours.accent]}
                 start={[0, 0]}
@@ -35,14 +35,13 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                         <Touchable
                             key={key}
                             role="tab"
+                            aria-label={name}
                             aria-selected={chosen}
                             onPress={() => navigation.navigate(name)}
                             style={styles.tab}
                         >
                             <Icon name={ICONS[name as keyof TabRoutes]} tone={tone} />
-                            <Text variant="tag" tone={tone} maxFontSizeMultiplier={1.2}>
-                                {name}
-                            </Text>
+                            <FixedText text={name} variant="tag" tone={tone} largest={1.2} />
                         </Touchable>
                     );
                 })}

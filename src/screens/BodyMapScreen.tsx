@@ -81,14 +81,16 @@ export default function BodyMapScreen({ navigation }: ScreenProps<'BodyMap'>) {
                             onPick={pick}
                         />
                         <View style={styles.corners}>
-                            <Button
-                                kind="text"
-                                tone="soft"
-                                icon="swap-horizontal"
-                                label={capitalise(otherFigure)}
-                                spoken={`Use the ${otherFigure} figure`}
-                                onPress={switchFigure.run}
-                            />
+                            <View style={styles.clearOfFeet}>
+                                <Button
+                                    kind="text"
+                                    tone="soft"
+                                    icon="swap-horizontal"
+                                    label={capitalise(otherFigure)}
+                                    spoken={`Use the ${otherFigure} figure`}
+                                    onPress={switchFigure.run}
+                                />
+                            </View>
                             <ListToggle listed={false} onChange={setListed} />
                         </View>
                     </View>
@@ -102,12 +104,14 @@ export default function BodyMapScreen({ navigation }: ScreenProps<'BodyMap'>) {
 
 const styles = StyleSheet.create({
     stage: { flexGrow: 1, minHeight: 250 },
+    clearOfFeet: { maxWidth: '42%' },
     corners: {
         position: 'absolute',
         left: 0,
         right: 0,
         bottom: 0,
         flexDirection: 'row',
+        alignItems: 'flex-end',
         justifyContent: 'space-between',
         pointerEvents: 'box-none',
     },

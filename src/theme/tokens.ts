@@ -36,6 +36,7 @@ export const fonts = {
 
 export const typeScale = {
     hero: { fontFamily: fonts.bold, fontSize: 56 },
+    score: { fontFamily: fonts.bold, fontSize: 42 },
     display: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
     title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 32 },
     heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },

@@ -6,7 +6,7 @@ import type { RegionId } from '../../../contract/regions';
 import type { BodyView } from '../../models/body';
 import { regionAt } from '../../rules/regionAt';
 import { space } from '../../theme/tokens';
-import Text from '../ui/Text';
+import FixedText from '../ui/FixedText';
 import BodyFigure, { type FigureProps } from './BodyFigure';
 
 interface Props extends FigureProps {
@@ -38,9 +38,7 @@ export default function BodyPicker({ view, disabled, onPick, ...figure }: Props)
             <BodyFigure {...figure} />
             <View style={styles.sides}>
                 {(view === 'back' ? sides : sides.reverse()).map((side) => (
-                    <Text key={side} variant="caption">
-                        {side}
-                    </Text>
+                    <FixedText key={side} text={side} variant="caption" tone="soft" largest={1.3} />
                 ))}
             </View>
         </View>
@@ -49,5 +47,5 @@ export default function BodyPicker({ view, disabled, onPick, ...figure }: Props)
 
 const styles = StyleSheet.create({
     frame: { flex: 1, cursor: 'pointer' },
-    sides: { flexDirection: 'row', justifyContent: 'space-between', padding: space.sm, pointerEvents: 'none' },
+    sides: { flexDirection: 'row', justifyContent: 'space-between', paddingTop: space.sm, pointerEvents: 'none' },
 });

@@ -7,6 +7,7 @@ import type { BodyMark, BodyView } from '../../models/body';
 import type { BodyState } from '../../rules/muscles';
 import { colours, GUTTER, radius, space } from '../../theme/tokens';
 import { capitalise } from '../../utils/words';
+import { roomForWords } from '../ui/roomForWords';
 import Text from '../ui/Text';
 import Touchable from '../ui/Touchable';
 
@@ -25,16 +26,17 @@ export default function RegionList({ view, body, marks, disabled, onPick }: Prop
                 const feels = marks.filter((mark) => mark.region === region).map(({ feel }) => feel);
                 const states = [...feels, ...(body[region].status === 'recovering' ? ['recovering'] : [])];
                 return (
-                    <Touchable
-                        key={region}
-                        aria-label={[regionTitle(region), ...states].join(', ')}
-                        disabled={disabled}
-                        onPress={() => onPick(region)}
-                        style={[styles.region, REGIONS[region].side && styles.half]}
-                    >
-                        <Text variant="control">{regionTitle(region)}</Text>
-                        {states.length > 0 && <Text variant="caption">{capitalise(states.join(', '))}</Text>}
-                    </Touchable>
+                    <View key={region} style={REGIONS[region].side ? styles.half : styles.whole}>
+                        <Touchable
+                            aria-label={[regionTitle(region), ...states].join(', ')}
+                            disabled={disabled}
+                            onPress={() => onPick(region)}
+                            style={styles.region}
+                        >
+                            <Text variant="control">{regionTitle(region)}</Text>
+                            {states.length > 0 && <Text variant="caption">{capitalise(states.join(', '))}</Text>}
+                        </Touchable>
+                    </View>
                 );
             })}
         </View>
@@ -45,12 +47,12 @@ const styles = StyleSheet.create({
     list: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     region: {
         flexGrow: 1,
-        flexBasis: '100%',
         minHeight: 56,
         paddingVertical: space.sm,
         paddingHorizontal: GUTTER,
         borderRadius: radius.md,
         backgroundColor: colours.card,
     },
-    half: { flexBasis: '40%' },
+    whole: { width: '100%' },
+    half: roomForWords(128),
 });

@@ -22,12 +22,12 @@ interface Props {
 
 function Figure({ label, value }: { label: string; value: string | number }) {
     return (
-        <Ends>
-            <Text variant="strong" tone="soft">
+        <View style={styles.figure}>
+            <Text variant="strong" tone="soft" style={styles.label}>
                 {label}
             </Text>
             <Text variant="strong">{value}</Text>
-        </Ends>
+        </View>
     );
 }
 
@@ -68,5 +68,7 @@ export default function FactorList({ assessment, readiness, dayBefore, isToday, 
 }
 
 const styles = StyleSheet.create({
+    figure: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    label: { flex: 1 },
     total: { marginTop: space.xs, paddingTop: GUTTER, borderTopWidth: 1, borderColor: colours.control },
 });

@@ -8,6 +8,7 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Columns from '../ui/Columns';
 import IconButton from '../ui/IconButton';
+import { roomForWords } from '../ui/roomForWords';
 import Text from '../ui/Text';
 import ScoreRing from './ScoreRing';
 
@@ -56,5 +57,5 @@ export default function ScoreCard({ assessment, onExplain, onLogNight, onAddWork
 const styles = StyleSheet.create({
     score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
     stack: { gap: space.xs },
-    words: { flexGrow: 1, flexBasis: 110 },
+    words: roomForWords(110),
 });

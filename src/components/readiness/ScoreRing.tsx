@@ -6,7 +6,7 @@ import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-na
 import Svg, { Circle } from 'react-native-svg';
 
 import { colours, type Tone } from '../../theme/tokens';
-import Text from '../ui/Text';
+import FixedText from '../ui/FixedText';
 
 interface Props {
     score: number;
@@ -43,9 +43,7 @@ export default function ScoreRing({ score, dataScore, tone }: Props) {
                 />
                 <AnimatedCircle {...ARC} stroke={colours[tone]} animatedProps={arc} />
             </Svg>
-            <Text variant="hero" allowFontScaling={false} style={styles.number}>
-                {score}
-            </Text>
+            <FixedText text={String(score)} variant="score" />
         </View>
     );
 }
@@ -53,5 +51,4 @@ export default function ScoreRing({ score, dataScore, tone }: Props) {
 const styles = StyleSheet.create({
     ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
     arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-    number: { fontSize: 42 },
 });

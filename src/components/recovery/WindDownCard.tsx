@@ -7,6 +7,7 @@ import { clockText } from '../../utils/format';
 import { durationOf } from '../../utils/words';
 import Card from '../ui/Card';
 import Ends from '../ui/Ends';
+import FixedText from '../ui/FixedText';
 import Text from '../ui/Text';
 
 function sleepWords({ basis, sleepMinutes }: WindDown): string {
@@ -19,11 +20,12 @@ function sleepWords({ basis, sleepMinutes }: WindDown): string {
 }
 
 export default function WindDownCard({ windDown }: { windDown: WindDown }) {
+    const time = clockText(windDown.time);
     return (
         <Card label={isDaytime(windDown.time) ? 'Your next wind-down' : 'Tonight’s wind-down'} tone="recovery">
-            <Text variant="hero" allowFontScaling={false} style={styles.time}>
-                {clockText(windDown.time)}
-            </Text>
+            <View accessible role="img" aria-label={time} style={styles.time}>
+                <FixedText flush text={time} variant="hero" />
+            </View>
             <Text variant="detail">
                 {SETTLE_MINUTES} minutes to settle, then {sleepWords(windDown)}
             </Text>

@@ -56,6 +56,7 @@ export default function CalendarSheet({ value, today, onPick, onClose }: Props) 
                     tone={selected ? 'page' : disabled ? 'outline' : 'text'}
                     maxFontSizeMultiplier={LARGEST_TEXT}
                     centred
+                    style={styles.number}
                 >
                     {numberText($date.getDate())}
                 </Text>
@@ -72,9 +73,11 @@ export default function CalendarSheet({ value, today, onPick, onClose }: Props) 
                     tone="text"
                     onPress={() => setShown(addMonths(shown, -1))}
                 />
-                <Text variant="strong" aria-live="polite" centred style={styles.monthName}>
-                    {monthText(month)}
-                </Text>
+                <View aria-live="polite" style={styles.monthName}>
+                    <Text variant="strong" centred>
+                        {monthText(month)}
+                    </Text>
+                </View>
                 <IconButton
                     icon="chevron-right"
                     label="Next month"
@@ -110,6 +113,8 @@ const styles = StyleSheet.create({
     // Empty cells keep their height, so that the arrows stay under the thumb from month to month.
     cell: { height: TARGET, alignItems: 'center' },
     day: { width: TARGET, borderRadius: radius.round },
+    // Large figures may run over today's ring.
+    number: { margin: -2 },
     today: { borderWidth: 2, borderColor: colours.accent },
     chosen: { backgroundColor: colours.accent },
 });

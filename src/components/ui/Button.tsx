@@ -62,14 +62,14 @@ const styles = StyleSheet.create({
     button: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: space.sm,
+        columnGap: space.sm,
         minWidth: TARGET,
         maxWidth: '100%',
         paddingVertical: space.sm,
     },
     main: { minHeight: 56, borderRadius: radius.xl, paddingHorizontal: space.md },
     tonal: { borderRadius: radius.md, paddingHorizontal: GUTTER, backgroundColor: colours.control },
-    text: { borderRadius: radius.md, paddingHorizontal: space.sm },
+    text: { flexWrap: 'wrap', alignContent: 'center', borderRadius: radius.md, paddingHorizontal: space.sm },
     gradient: { borderRadius: radius.xl },
     mainLabel: { fontFamily: fonts.bold, letterSpacing: 1.5, textTransform: 'uppercase' },
 });

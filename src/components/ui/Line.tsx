@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../models/icon';
 import { colours, GUTTER, radius, space, type Tone } from '../../theme/tokens';
 import Icon from './Icon';
+import { roomForWords } from './roomForWords';
 import Text from './Text';
 
 export interface LineProps {
@@ -39,6 +40,6 @@ const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
     well: { padding: space.sm, borderRadius: radius.sm, backgroundColor: colours.control },
     content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-    words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-    end: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+    words: roomForWords(100),
+    end: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -14,7 +14,7 @@ export default function Steps({ step, of }: { step: number; of: number }) {
 }
 
 const styles = StyleSheet.create({
-    steps: { flexDirection: 'row', gap: space.sm },
+    steps: { flexDirection: 'row', gap: space.sm, marginBottom: space.sm },
     step: { flex: 1, height: 4, borderRadius: radius.round, backgroundColor: colours.control },
     reached: { backgroundColor: colours.accent },
 });

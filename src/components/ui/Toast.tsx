@@ -5,6 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../../theme/tokens';
 import Button from './Button';
 import IconButton from './IconButton';
+import { roomForWords } from './roomForWords';
 import Text from './Text';
 
 interface Props {
@@ -38,5 +39,5 @@ const styles = StyleSheet.create({
         backgroundColor: colours.text,
     },
     failure: { backgroundColor: colours.amber },
-    text: { flexGrow: 1, flexBasis: '50%', paddingVertical: space.sm },
+    text: { ...roomForWords(112), paddingVertical: space.sm },
 });

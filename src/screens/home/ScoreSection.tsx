@@ -2,7 +2,7 @@
 import { useState } from 'react';
 
 import ScoreCard from '../../components/readiness/ScoreCard';
-import Text from '../../components/ui/Text';
+import FixedText from '../../components/ui/FixedText';
 import WeekStrip from '../../components/ui/WeekStrip';
 import { useWeek } from '../../hooks/useReadiness';
 import { useRoutes } from '../../hooks/useRoutes';
@@ -25,9 +25,7 @@ export default function ScoreSection() {
         date,
         spoken: readiness ? `score ${readiness.score}` : 'no score',
         content: (
-            <Text variant="control" tone={readiness ? 'text' : 'soft'} allowFontScaling={false}>
-                {readiness?.score ?? '–'}
-            </Text>
+            <FixedText text={String(readiness?.score ?? '–')} variant="control" tone={readiness ? 'text' : 'soft'} />
         ),
     }));
     return (

@@ -7,6 +7,7 @@ import PhysioLine from '../../components/body/PhysioLine';
 import UrgentSigns from '../../components/body/UrgentSigns';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
+import { roomForWords } from '../../components/ui/roomForWords';
 import Text from '../../components/ui/Text';
 import { useSettled } from '../../components/ui/useSettled';
 import { DRAWINGS } from '../../data/figures';
@@ -57,7 +58,7 @@ export default function PainResult({ mark, scoreBefore, score, undo }: SavedPain
             finished={undone}
             action={<Button kind="text" icon="undo" label="Undo" onPress={takeBack.run} />}
             footnote={
-                <Text variant="control" centred style={styles.advice}>
+                <Text variant="control" centred>
                     {PAIN_ADVICE}
                 </Text>
             }
@@ -89,9 +90,8 @@ export default function PainResult({ mark, scoreBefore, score, undo }: SavedPain
 }
 
 const styles = StyleSheet.create({
-    saved: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    saved: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
     figure: { width: 72, height: 144 },
-    words: { flex: 1, gap: space.xs },
-    advice: { marginBottom: space.xs },
+    words: { ...roomForWords(120), gap: space.xs },
     untouchable: { pointerEvents: 'none' },
 });

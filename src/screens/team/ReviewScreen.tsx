@@ -1,5 +1,6 @@
 /** A month's recurring themes, each with one thing to try. "Tell your club" only drafts a message. */
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ClubLink } from '../../../contract/club';
 import type { Review } from '../../../contract/team';
@@ -65,7 +66,7 @@ function MonthlyReview({ link }: { link: ClubLink }) {
     const top = reviewOn && (
         <Ends>
             <IconButton icon="chevron-left" label="Month before" {...step(monthBefore(month), month > firstMonth)} />
-            <Text variant="strong" maxFontSizeMultiplier={1.4}>
+            <Text variant="strong" maxFontSizeMultiplier={1.4} centred style={styles.month}>
                 {monthText(month)}
             </Text>
             <IconButton icon="chevron-right" label="Month after" {...step(monthAfter(month), month < latest)} />
@@ -95,3 +96,7 @@ export default function ReviewScreen() {
     if (link) return <MonthlyReview key={link.club.id} link={link} />;
     return <CodeStep title={TITLE} onBack={routes.goBack} onLinked={() => routes.replace('ClubSharing')} />;
 }
+
+const styles = StyleSheet.create({
+    month: { flex: 1 },
+});
