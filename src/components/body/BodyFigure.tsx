@@ -65,7 +65,7 @@ export default function BodyFigure({ drawing: { box, shapes }, body, picked, sma
     return (
         <View aria-hidden style={styles.fill}>
             <Svg width="100%" height="100%" viewBox={`${box.x} ${box.y} ${box.width} ${box.height}`}>
-                <Hatches id={hatchId} size={small ? 34 : 22} />
+                <Hatches id={hatchId} size={small ? 40 : 22} />
                 {shapes.map((shape, index) => (
                     <Shape
                         key={index}

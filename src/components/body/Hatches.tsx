@@ -18,7 +18,7 @@ export default function Hatches({ id, size }: { id: string; size: number }) {
                 <Path d={rising} stroke={colours.page} strokeWidth={size * 0.22} />
             </Pattern>
             <Pattern id={`${id}pain`} patternUnits="userSpaceOnUse" width={size} height={size}>
-                <Path d={rising + falling} stroke={colours.page} strokeWidth={size * 0.11} />
+                <Path d={rising + falling} stroke={colours.page} strokeWidth={size * 0.14} />
             </Pattern>
         </Defs>
     );
