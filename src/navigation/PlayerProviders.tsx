@@ -1,8 +1,8 @@
 /** What surrounds a signed-in player's screens: their server cache, and the work that goes on behind them. */
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import OverlayHost from '../components/ui/OverlayHost';
 import { useClubSync } from '../hooks/useClubSync';
 import { useHousekeeping } from '../hooks/useHousekeeping';
 import { useAnswerSending } from '../hooks/useOutcomes';
@@ -19,7 +19,7 @@ function BackgroundWork() {
 export default function PlayerProviders({ children }: { children: ReactNode }) {
     return (
         <PersistQueryClientProvider {...useServerCache()}>
-            <Portal.Host>{children}</Portal.Host>
+            <OverlayHost>{children}</OverlayHost>
             <BackgroundWork />
         </PersistQueryClientProvider>
     );

@@ -1,6 +1,7 @@
 /** Chooses between the signed-in player's screens and the ones that come before or after an account. */
 import { NavigationContainer } from '@react-navigation/native';
 
+import OverlayHost from '../components/ui/OverlayHost';
 import { useAccount } from '../hooks/useApp';
 import { useRunningClock } from '../hooks/useClock';
 import { PlayerContext } from '../hooks/usePlayer';
@@ -34,12 +35,16 @@ export default function RootNavigator({ onReady }: { onReady?(): void }) {
                         </PlayerProviders>
                     </PlayerContext>
                 ) : (
-                    <Stack.Navigator {...stackProps}>
-                        {stage.name === 'failed' && <Stack.Screen name="StartFailed" component={StartFailedScreen} />}
-                        {stage.name === 'deleting' && <Stack.Screen name="Deleting" component={DeletingScreen} />}
-                        <Stack.Screen name="SignIn" component={SignInScreen} />
-                        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-                    </Stack.Navigator>
+                    <OverlayHost>
+                        <Stack.Navigator {...stackProps}>
+                            {stage.name === 'failed' && (
+                                <Stack.Screen name="StartFailed" component={StartFailedScreen} />
+                            )}
+                            {stage.name === 'deleting' && <Stack.Screen name="Deleting" component={DeletingScreen} />}
+                            <Stack.Screen name="SignIn" component={SignInScreen} />
+                            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+                        </Stack.Navigator>
+                    </OverlayHost>
                 )}
             </NavigationContainer>
         </ToastProvider>

@@ -1,4 +1,6 @@
 /** How the link to the health store stands, and what to do about it. A player who said no connects here. */
+import { View } from 'react-native';
+
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import Line from '../components/ui/Line';
@@ -31,9 +33,9 @@ export default function HealthScreen({ navigation }: ScreenProps<'Health'>) {
             {health.progress === undefined ? (
                 <Card>
                     <Line icon={working ? 'check' : 'heart-pulse'} tone={working ? 'accent' : 'amber'} title={title} />
-                    <Text variant="detail" aria-live="polite">
-                        {full}
-                    </Text>
+                    <View aria-live="polite">
+                        <Text variant="detail">{full}</Text>
+                    </View>
                 </Card>
             ) : (
                 <ReadProgress progress={health.progress} />

@@ -59,8 +59,8 @@ export default function MarkRow({ marks, today, onPick }: Props) {
 }
 
 const styles = StyleSheet.create({
-    hint: { minHeight: TARGET, paddingVertical: 12, marginBottom: space.sm },
-    row: { flexGrow: 0, marginHorizontal: -space.md, marginBottom: space.sm },
+    hint: { minHeight: TARGET, paddingVertical: 12, marginBottom: space.xs },
+    row: { flexGrow: 0, marginHorizontal: -space.md, marginBottom: space.xs },
     chips: { gap: space.sm, paddingHorizontal: space.md },
     chip: {
         flexDirection: 'row',

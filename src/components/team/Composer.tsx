@@ -63,7 +63,7 @@ const MOST_HEIGHT = 112;
 const styles = StyleSheet.create({
     address: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GUTTER },
     readers: { flexGrow: 1, flexBasis: 96 },
-    entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginTop: space.xs },
+    entry: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
     outline: { borderRadius: radius.md },
     input: { flex: 1, backgroundColor: colours.card },
     lines: { maxHeight: MOST_HEIGHT, paddingTop: space.sm, paddingBottom: space.sm },

@@ -1,10 +1,12 @@
 /** A question before something that cannot be undone, shown for as long as it is rendered. */
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 
-import { colours, GUTTER, radius, space } from '../../theme/tokens';
+import { colours, radius, space } from '../../theme/tokens';
 import Button from './Button';
 import Columns from './Columns';
+import Overlay from './Overlay';
+import Prompt from './Prompt';
 import Text from './Text';
 import { useSettled } from './useSettled';
 
@@ -20,26 +22,25 @@ interface Props {
 export default function Confirm({ title, text, confirm, cancel = 'Cancel', onConfirm, onCancel }: Props) {
     const settled = useSettled();
     return (
-        <Portal>
+        <Overlay onEscape={onCancel}>
             <Modal visible dismissable={settled} onDismiss={onCancel} contentContainerStyle={styles.dialog}>
-                <ScrollView>
-                    <View role="alertdialog" aria-modal aria-label={title} style={styles.content}>
-                        <Text role="heading" variant="heading">
-                            {title}
-                        </Text>
+                <View role="alertdialog" aria-modal aria-label={title} style={styles.content}>
+                    <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.words}>
+                        <Prompt text={title} variant="heading" />
                         <Text tone="soft">{text}</Text>
-                        <Columns>
-                            <Button kind="tonal" label={cancel} disabled={!settled} onPress={onCancel} />
-                            <Button kind="tonal" tone="amber" label={confirm} disabled={!settled} onPress={onConfirm} />
-                        </Columns>
-                    </View>
-                </ScrollView>
+                    </ScrollView>
+                    <Columns>
+                        <Button kind="tonal" label={cancel} disabled={!settled} onPress={onCancel} />
+                        <Button kind="tonal" tone="amber" label={confirm} disabled={!settled} onPress={onConfirm} />
+                    </Columns>
+                </View>
             </Modal>
-        </Portal>
+        </Overlay>
     );
 }
 
 const styles = StyleSheet.create({
-    dialog: { maxHeight: '90%', margin: space.lg, borderRadius: radius.xl, backgroundColor: colours.card },
-    content: { gap: GUTTER, padding: space.lg },
+    dialog: { maxHeight: '90%', margin: space.md, borderRadius: radius.xl, backgroundColor: colours.card },
+    content: { flexShrink: 1, gap: space.md, padding: space.lg },
+    words: { gap: space.sm },
 });

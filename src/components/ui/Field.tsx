@@ -1,13 +1,15 @@
 /** A form's text field, with its label above and its hint or error below. */
-import { use } from 'react';
+import { use, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 
 import { colours, GUTTER, radius, space } from '../../theme/tokens';
+import { FieldGroupContext } from './FieldGroup';
 import Problem from './Problem';
 import { SheetInputContext } from './sheetInput';
 import Text from './Text';
+import { FieldScrollContext } from './useFieldScroll';
 
 export interface FieldProps<Values extends FieldValues, Parsed> extends Omit<TextInputProps, 'label' | 'theme'> {
     control: Control<Values, unknown, Parsed>;
@@ -25,11 +27,14 @@ export default function Field<Values extends FieldValues, Parsed>(props: FieldPr
         fieldState: { error },
     } = useController({ control, name });
     const render = use(SheetInputContext);
+    const scroll = use(FieldScrollContext);
+    const own = useRef<View>(null);
+    const group = use(FieldGroupContext);
     const { length } = [...String(value)];
     const note = length > 0.7 * limit ? `${length} of ${limit} characters` : hint;
 
     return (
-        <View style={styles.field}>
+        <View ref={own} onLayout={scroll?.reveal} style={styles.field}>
             <Text variant="control" aria-hidden>
                 {label}
             </Text>
@@ -40,7 +45,11 @@ export default function Field<Values extends FieldValues, Parsed>(props: FieldPr
                 keyboardAppearance="dark"
                 value={value}
                 onChangeText={onChange}
-                onBlur={onBlur}
+                onFocus={() => scroll?.follow({ field: own.current, group: group?.current })}
+                onBlur={() => {
+                    scroll?.follow();
+                    onBlur();
+                }}
                 error={error !== undefined}
                 outlineStyle={styles.outline}
                 style={styles.input}

@@ -8,6 +8,8 @@ import { colours, GUTTER, space } from '../../theme/tokens';
 import IconButton from './IconButton';
 import Text from './Text';
 import ToastSlot from './ToastSlot';
+import { FieldScrollContext, useFieldScroll } from './useFieldScroll';
+import { LEAST_ROOM, usePinning } from './usePinning';
 
 interface Props {
     title: string;
@@ -25,7 +27,9 @@ interface Props {
 
 export default function Screen({ title, onBack, action, top, footer, onRefresh, ownScroll, children }: Props) {
     const insets = useSafeAreaInsets();
-    const overTabs = use(BottomTabBarHeightContext) !== undefined;
+    const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+    const { headPinned, footerPinned, measure } = usePinning();
+    const { scroller, content, fields } = useFieldScroll();
     const [refreshing, setRefreshing] = useState(false);
 
     const pull = onRefresh && (
@@ -39,35 +43,71 @@ export default function Screen({ title, onBack, action, top, footer, onRefresh, 
         />
     );
 
-    return (
-        <KeyboardAvoidingView behavior="padding" style={styles.page}>
-            <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: overTabs ? 0 : insets.bottom }]}>
-                <View style={[styles.header, onBack && styles.headerWithBack]}>
-                    <View style={styles.lead}>
-                        {onBack && <IconButton icon="arrow-left" label="Go back" tone="text" onPress={onBack} />}
-                        <Text role="heading" variant={onBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
-                            {title}
-                        </Text>
-                    </View>
-                    {action}
+    const head = (
+        <View onLayout={(event) => measure('head', event)}>
+            <View style={[styles.header, onBack && styles.headerWithBack]}>
+                <View style={styles.lead}>
+                    {onBack && <IconButton icon="arrow-left" label="Go back" tone="text" onPress={onBack} />}
+                    <Text role="heading" variant={onBack ? 'heading' : 'title'} maxFontSizeMultiplier={1.5}>
+                        {title}
+                    </Text>
                 </View>
-                {top && <View style={styles.top}>{top}</View>}
-                <View style={styles.fill}>
+                {action && <View style={styles.actions}>{action}</View>}
+            </View>
+            {top && <View style={styles.top}>{top}</View>}
+        </View>
+    );
+    const foot = (
+        <View onLayout={(event) => measure('footer', event)} style={Boolean(footer) && styles.footer}>
+            {footer}
+        </View>
+    );
+
+    return (
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
+            <View
+                testID="screen"
+                onLayout={(event) => measure('frame', event)}
+                style={[styles.fill, { marginTop: insets.top, marginBottom: bottom }]}
+            >
+                {/* A list cannot take the head in, so there it gives up height and scrolls by itself. */}
+                {ownScroll ? (
+                    <ScrollView
+                        ref={scroller}
+                        onLayout={() => scroller.current?.scrollToEnd({ animated: false })}
+                        alwaysBounceVertical={false}
+                        keyboardShouldPersistTaps="handled"
+                        style={styles.yielding}
+                    >
+                        {head}
+                    </ScrollView>
+                ) : (
+                    headPinned && head
+                )}
+                <View style={[styles.fill, ownScroll && footerPinned && styles.list]}>
                     {ownScroll ? (
                         children
                     ) : (
                         <ScrollView
+                            ref={scroller}
                             tabIndex={0}
                             keyboardShouldPersistTaps="handled"
                             refreshControl={pull}
-                            contentContainerStyle={styles.content}
+                            onLayout={fields.reveal}
+                            contentContainerStyle={styles.grow}
                         >
-                            {children}
+                            <View ref={content} onLayout={fields.reveal} style={styles.grow}>
+                                {!headPinned && head}
+                                <View style={styles.content}>
+                                    <FieldScrollContext value={fields}>{children}</FieldScrollContext>
+                                </View>
+                                {!footerPinned && foot}
+                            </View>
                         </ScrollView>
                     )}
                     <ToastSlot />
                 </View>
-                {footer && <View style={styles.footer}>{footer}</View>}
+                {(footerPinned || ownScroll) && foot}
             </View>
         </KeyboardAvoidingView>
     );
@@ -76,6 +116,9 @@ export default function Screen({ title, onBack, action, top, footer, onRefresh, 
 const styles = StyleSheet.create({
     page: { flex: 1, backgroundColor: colours.page },
     fill: { flex: 1 },
+    grow: { flexGrow: 1 },
+    yielding: { flexGrow: 0 },
+    list: { minHeight: LEAST_ROOM },
     header: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -88,7 +131,8 @@ const styles = StyleSheet.create({
     },
     headerWithBack: { paddingLeft: space.xs },
     lead: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+    actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
     top: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm },
     content: { flexGrow: 1, gap: GUTTER, paddingHorizontal: space.md, paddingBottom: space.md },
-    footer: { gap: space.xs, paddingTop: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+    footer: { gap: space.sm, paddingTop: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -5,15 +5,16 @@ import BottomSheet, {
     type BottomSheetBackgroundProps,
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, radius, space } from '../../theme/tokens';
 import IconButton from './IconButton';
+import Overlay from './Overlay';
+import Prompt from './Prompt';
 import { renderSheetInput, SheetInputContext } from './sheetInput';
-import Text from './Text';
+import { FieldScrollContext, useFieldScroll } from './useFieldScroll';
 import { useSettled } from './useSettled';
 
 interface Props {
@@ -50,19 +51,12 @@ const Background = ({ style }: BottomSheetBackgroundProps) => <View style={[styl
 export default function Sheet({ title, onClose, onBack, children }: Props) {
     const sheet = useRef<BottomSheet>(null);
     const insets = useSafeAreaInsets();
-
-    useEffect(() => {
-        if (Platform.OS !== 'android') return;
-        const back = BackHandler.addEventListener('hardwareBackPress', () => {
-            if (onBack) onBack();
-            else sheet.current?.close();
-            return true;
-        });
-        return () => back.remove();
-    }, [onBack]);
+    // Android leaves its navigation bar out of the keyboard's height, so the sheet rises short by that much.
+    const { scroller, content, fields } = useFieldScroll(insets.bottom);
+    const close = () => sheet.current?.close();
 
     return (
-        <Portal>
+        <Overlay onEscape={onBack ?? close}>
             <BottomSheet
                 ref={sheet}
                 accessible={false}
@@ -77,8 +71,9 @@ export default function Sheet({ title, onClose, onBack, children }: Props) {
                 backgroundComponent={Background}
                 handleComponent={Handle}
             >
-                <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" onLayout={fields.reveal}>
                     <View
+                        ref={content}
                         role="dialog"
                         aria-modal
                         aria-label={title}
@@ -86,21 +81,21 @@ export default function Sheet({ title, onClose, onBack, children }: Props) {
                     >
                         <View style={styles.head}>
                             {onBack && <IconButton icon="arrow-left" label="Go back" tone="text" onPress={onBack} />}
-                            <Text
-                                role="heading"
+                            <Prompt
+                                text={title}
                                 variant="title"
                                 maxFontSizeMultiplier={1.5}
                                 style={[styles.title, !onBack && styles.inset]}
-                            >
-                                {title}
-                            </Text>
-                            <IconButton icon="close" label="Close" onPress={() => sheet.current?.close()} />
+                            />
+                            <IconButton icon="close" label="Close" onPress={close} />
                         </View>
-                        <SheetInputContext value={renderSheetInput}>{children}</SheetInputContext>
+                        <SheetInputContext value={renderSheetInput}>
+                            <FieldScrollContext value={fields}>{children}</FieldScrollContext>
+                        </SheetInputContext>
                     </View>
                 </BottomSheetScrollView>
             </BottomSheet>
-        </Portal>
+        </Overlay>
     );
 }
 

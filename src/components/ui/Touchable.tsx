@@ -1,15 +1,30 @@
 /** Anything that can be tapped: a button by default, thumb-sized, with a ripple. */
-import type { ComponentProps } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { ComponentProps, KeyboardEvent } from 'react';
+import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { TARGET } from '../../theme/tokens';
 
-type Props = Omit<ComponentProps<typeof TouchableRipple>, 'style'> & { style?: StyleProp<ViewStyle> };
+interface Props extends Omit<ComponentProps<typeof TouchableRipple>, 'style' | 'onPress'> {
+    onPress(): void;
+    style?: StyleProp<ViewStyle>;
+}
 
-export default function Touchable({ style, children, ...rest }: Props) {
+/** A browser presses only buttons with Space, which is the usual key for switches, radios and tick boxes too. */
+function spaceKey(press: () => void) {
+    return {
+        onKeyDown(event: KeyboardEvent) {
+            if (event.key !== ' ') return;
+            event.preventDefault();
+            if (!event.repeat) press();
+        },
+    };
+}
+
+export default function Touchable({ role = 'button', style, children, ...rest }: Props) {
+    const keys = Platform.OS === 'web' && role !== 'button' && !rest.disabled && spaceKey(rest.onPress);
     return (
-        <TouchableRipple role="button" borderless {...rest} style={[styles.target, style]}>
+        <TouchableRipple role={role} borderless {...keys} {...rest} style={[styles.target, style]}>
             <>{children}</>
         </TouchableRipple>
     );

@@ -63,6 +63,6 @@ export default function FeelSheet({ region, mark, pain, recovering, onPain, onCl
 }
 
 const styles = StyleSheet.create({
-    feels: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginVertical: space.xs },
+    feels: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
     feel: { flexGrow: 1, minWidth: '31%', paddingHorizontal: space.sm },
 });

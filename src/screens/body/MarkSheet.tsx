@@ -5,6 +5,7 @@ import type { RegionId } from '../../../contract/regions';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
 import Confirm from '../../components/ui/Confirm';
+import FieldGroup from '../../components/ui/FieldGroup';
 import Problem from '../../components/ui/Problem';
 import Sheet from '../../components/ui/Sheet';
 import { useSettled } from '../../components/ui/useSettled';
@@ -70,12 +71,14 @@ export default function MarkSheet({ region, mark, onClose, above, below }: Props
     }
     return (
         <Sheet title={regionTitle(region)} onClose={() => leave(onClose)}>
-            {above({ disabled, finish, leave })}
-            <Problem message={problem} />
-            <NoteField control={control} />
-            {mark && isDirty && (
-                <Button label="Save note" onPress={() => finish((note) => actions.setNote(mark, note))} />
-            )}
+            <FieldGroup>
+                {above({ disabled, finish, leave })}
+                <Problem message={problem} />
+                <NoteField control={control} />
+                {mark && isDirty && (
+                    <Button label="Save note" onPress={() => finish((note) => actions.setNote(mark, note))} />
+                )}
+            </FieldGroup>
             {mark && (
                 <Columns>
                     {lingers(mark) && (

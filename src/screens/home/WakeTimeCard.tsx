@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import WakeTimeField from '../../components/recovery/WakeTimeField';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
+import FieldGroup from '../../components/ui/FieldGroup';
 import Line from '../../components/ui/Line';
 import Problem from '../../components/ui/Problem';
 import { useAction } from '../../hooks/useAction';
@@ -43,9 +44,11 @@ function Question() {
     return (
         <Card label="Wind-down reminder" tone="recovery">
             <Line title="When do you wake up?" detail="Recovery counts back from it and reminds you each night." />
-            <WakeTimeField form={form} />
-            <Problem message={form.problem} />
-            <Button label="Turn on reminder" busy={form.busy} onPress={form.submit} />
+            <FieldGroup>
+                <WakeTimeField form={form} />
+                <Problem message={form.problem} />
+                <Button label="Turn on reminder" busy={form.busy} onPress={form.submit} />
+            </FieldGroup>
             <Button kind="text" tone="soft" label="No reminder" onPress={decline.run} />
         </Card>
     );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RegionId } from '../../../contract/regions';
 import BodyFigure from '../../components/body/BodyFigure';
+import Prompt from '../../components/ui/Prompt';
 import TenPills from '../../components/ui/TenPills';
 import Text from '../../components/ui/Text';
 import Tile from '../../components/ui/Tile';
@@ -42,9 +43,7 @@ export default function DetailStep({ region, painType, onType, onSeverity }: Pro
                 <Text variant="label" tone="accent">
                     {[regionTitle(region), painType].filter(Boolean).join(' · ')}
                 </Text>
-                <Text role="heading" aria-live="polite" variant="display">
-                    {painType ? 'How bad is it?' : 'What is it like?'}
-                </Text>
+                <Prompt text={painType ? 'How bad is it?' : 'What is it like?'} variant="display" />
                 {painType ? (
                     <TenPills
                         label="Severity"

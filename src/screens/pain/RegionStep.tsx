@@ -6,6 +6,7 @@ import type { RegionId } from '../../../contract/regions';
 import BodyPicker from '../../components/body/BodyPicker';
 import ListToggle from '../../components/body/ListToggle';
 import RegionList from '../../components/body/RegionList';
+import Prompt from '../../components/ui/Prompt';
 import Section from '../../components/ui/Section';
 import Text from '../../components/ui/Text';
 import { useSettled } from '../../components/ui/useSettled';
@@ -23,9 +24,7 @@ export default function RegionStep({ onPick }: { onPick(region: RegionId): void 
 
     return (
         <>
-            <Text role="heading" variant="display">
-                Where is it?
-            </Text>
+            <Prompt text="Where is it?" variant="display" />
             {!listed && (
                 <View style={styles.views}>
                     {BODY_VIEWS.map((view) => (

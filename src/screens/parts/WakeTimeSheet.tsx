@@ -1,6 +1,7 @@
 /** Changes the wake time. The reminder follows by itself. */
 import WakeTimeField from '../../components/recovery/WakeTimeField';
 import Button from '../../components/ui/Button';
+import FieldGroup from '../../components/ui/FieldGroup';
 import Problem from '../../components/ui/Problem';
 import Sheet from '../../components/ui/Sheet';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
@@ -16,9 +17,11 @@ export default function WakeTimeSheet({ wakeTime, onClose }: { wakeTime: ClockTi
     );
     return (
         <Sheet title="When do you wake?" onClose={onClose}>
-            <WakeTimeField form={form} />
-            <Problem message={form.problem} />
-            <Button label="Save" busy={form.busy} onPress={form.submit} />
+            <FieldGroup>
+                <WakeTimeField form={form} />
+                <Problem message={form.problem} />
+                <Button label="Save" busy={form.busy} onPress={form.submit} />
+            </FieldGroup>
         </Sheet>
     );
 }

@@ -4,6 +4,7 @@ import Tick from '../../components/staff/Tick';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
 import Field from '../../components/ui/Field';
+import FieldGroup from '../../components/ui/FieldGroup';
 import Problem from '../../components/ui/Problem';
 import Text from '../../components/ui/Text';
 import type { useAsk } from '../../hooks/useAsk';
@@ -30,19 +31,21 @@ export default function AskForm({ staff, ask: { status, facts, pick, form } }: P
                     onChange={(ticked) => pick(key, ticked)}
                 />
             ))}
-            <Field
-                control={form.control}
-                name="question"
-                label="Your question"
-                hint="AI can be wrong. For anything urgent, call your emergency number."
-                multiline
-                readOnly={form.busy}
-                enterKeyHint="send"
-                submitBehavior="blurAndSubmit"
-                onSubmitEditing={form.submit}
-            />
-            <Problem message={form.problem ?? (status.error ? errorText(status.error) : undefined)} />
-            <Button label="Ask" busy={form.busy} onPress={form.submit} />
+            <FieldGroup>
+                <Field
+                    control={form.control}
+                    name="question"
+                    label="Your question"
+                    hint="AI can be wrong. For anything urgent, call your emergency number."
+                    multiline
+                    readOnly={form.busy}
+                    enterKeyHint="send"
+                    submitBehavior="blurAndSubmit"
+                    onSubmitEditing={form.submit}
+                />
+                <Problem message={form.problem ?? (status.error ? errorText(status.error) : undefined)} />
+                <Button label="Ask" busy={form.busy} onPress={form.submit} />
+            </FieldGroup>
         </Card>
     );
 }
