@@ -20,7 +20,7 @@ function Key({ label, tone, hatched, outlined }: KeyProps) {
     const hatchId = useId().replace(/\W/g, '');
     return (
         <View style={styles.key}>
-            <Svg width={14} height={14}>
+            <Svg width={14} height={14} style={styles.swatch}>
                 {hatched && <Hatches id={hatchId} size={6} />}
                 <Rect {...SWATCH} fill={colours[tone]} stroke={outlined ? colours.text : 'none'} strokeWidth={1.5} />
                 {hatched && <Rect {...SWATCH} fill={hatchFill(hatchId, tone === 'pain')} />}
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
         rowGap: 2,
         maxWidth: '100%',
     },
+    swatch: { flexShrink: 0 },
     key: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });

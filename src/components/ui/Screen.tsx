@@ -57,6 +57,17 @@ export default function Screen({ title, onBack, action, top, footer, onRefresh, 
             {top && <View style={styles.top}>{top}</View>}
         </View>
     );
+    // A list cannot take the head in, so there it gives up height and scrolls by itself.
+    const yieldingHead = (
+        <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            onLayout={() => scroller.current?.scrollToEnd({ animated: false })}
+            style={styles.yielding}
+        >
+            {head}
+        </ScrollView>
+    );
     const foot = (
         <View onLayout={(event) => measure('footer', event)} style={Boolean(footer) && styles.footer}>
             {footer}
@@ -70,20 +81,7 @@ export default function Screen({ title, onBack, action, top, footer, onRefresh, 
                 onLayout={(event) => measure('frame', event)}
                 style={[styles.fill, { marginTop: insets.top, marginBottom: bottom }]}
             >
-                {/* A list cannot take the head in, so there it gives up height and scrolls by itself. */}
-                {ownScroll ? (
-                    <ScrollView
-                        ref={scroller}
-                        onLayout={() => scroller.current?.scrollToEnd({ animated: false })}
-                        alwaysBounceVertical={false}
-                        keyboardShouldPersistTaps="handled"
-                        style={styles.yielding}
-                    >
-                        {head}
-                    </ScrollView>
-                ) : (
-                    headPinned && head
-                )}
+                {headPinned ? head : ownScroll && yieldingHead}
                 <View style={[styles.fill, ownScroll && footerPinned && styles.list]}>
                     {ownScroll ? (
                         children

@@ -6,7 +6,7 @@ import BottomSheet, {
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, radius, space } from '../../theme/tokens';
@@ -26,6 +26,7 @@ interface Props {
 }
 
 const SLIDE = { duration: 200 };
+const TALLEST = 880;
 
 function Backdrop(props: BottomSheetBackdropProps) {
     const settled = useSettled();
@@ -51,6 +52,7 @@ const Background = ({ style }: BottomSheetBackgroundProps) => <View style={[styl
 export default function Sheet({ title, onClose, onBack, children }: Props) {
     const sheet = useRef<BottomSheet>(null);
     const insets = useSafeAreaInsets();
+    const { height } = useWindowDimensions();
     // Android leaves its navigation bar out of the keyboard's height, so the sheet rises short by that much.
     const { scroller, content, fields } = useFieldScroll(insets.bottom);
     const close = () => sheet.current?.close();
@@ -65,7 +67,9 @@ export default function Sheet({ title, onClose, onBack, children }: Props) {
                 animationConfigs={SLIDE}
                 enablePanDownToClose
                 keyboardBlurBehavior="restore"
-                topInset={insets.top + space.md}
+                topInset={insets.top + space.sm}
+                // Short of the top, because the library ignores a move to the very top when the window shrinks.
+                maxDynamicContentSize={Math.min(TALLEST, height - insets.top - space.md)}
                 onClose={onClose}
                 backdropComponent={Backdrop}
                 backgroundComponent={Background}

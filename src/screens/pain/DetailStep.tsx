@@ -71,5 +71,5 @@ export default function DetailStep({ region, painType, onType, onSeverity }: Pro
 const styles = StyleSheet.create({
     figure: { flexGrow: 1, minHeight: 140 },
     question: { gap: space.sm },
-    type: { paddingVertical: GUTTER },
+    type: { paddingVertical: GUTTER, paddingHorizontal: GUTTER },
 });
