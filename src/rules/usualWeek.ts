@@ -2,7 +2,7 @@
 import type { Band } from '../data/bands';
 import type { LocalDate } from '../models/time';
 import { daysBetween, inDaysBefore, shiftDate } from '../utils/dates';
-import { sum } from '../utils/numbers';
+import { median } from '../utils/numbers';
 import { CHRONIC_DAYS, type Effort, loadOf } from './load';
 import { HARD_RPE } from './muscles';
 
@@ -10,9 +10,12 @@ import { HARD_RPE } from './muscles';
 const REPEATS = 2;
 const MODERATE_RPE = 5;
 
+/** A day goes by its biggest session, so that the walks that a watch records do not water a hard one down. */
 function bandOf(sessions: readonly Effort[]): Band {
-    if (new Set(sessions.map(({ date }) => date)).size < REPEATS) return 'rest';
-    const effort = Math.round(loadOf(sessions) / sum(sessions.map(({ minutes }) => minutes)));
+    const biggestLast = [...sessions].sort((a, b) => loadOf([a]) - loadOf([b]));
+    const efforts = new Map(biggestLast.map(({ date, rpe }) => [date, rpe]));
+    if (efforts.size < REPEATS) return 'rest';
+    const effort = Math.round(median([...efforts.values()]) ?? 0);
     if (effort >= HARD_RPE) return 'hard';
     return effort >= MODERATE_RPE ? 'moderate' : 'light';
 }

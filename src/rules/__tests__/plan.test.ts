@@ -37,6 +37,10 @@ describe('with no match near', () => {
         expect(plan({ sessions }).today.why).toBe('This is usually a hard day for you.');
     });
 
+    test('walks do not water down a hard weekday', () => {
+        expect(kinds({ sessions: [...trained(7, 7, 14, 21), ...trained(2, 7, 14, 21, 28)] })[0]).toBe('hard');
+    });
+
     test('a match that touches none of the 7 days leaves the usual rest days alone', () => {
         expect(plan({ sessions, matchDates: inDays(-3, 10) })).toEqual(plan({ sessions }));
     });
