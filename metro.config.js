@@ -1,7 +1,7 @@
-/** Expo's Metro config, with one cache per API address: the address is inlined, and Metro's own key misses it. */
-const { getDefaultConfig } = require('expo/metro-config');
+/** The release's Metro config, with one cache per API address: it is inlined, and Metro's own key misses it. */
+const { createMetroConfig } = require('./metro.config.base');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.cacheVersion += `:${process.env.EXPO_PUBLIC_API_URL}`;
 
 module.exports = config;
