@@ -8,6 +8,7 @@ const nativePackages = [
     '@expo',
     '@react-navigation',
     '@gorhom',
+    '@iconify-icons',
     'color',
     'gifted-charts-core',
 ];

@@ -1,8 +1,8 @@
 /** A decorative glyph, hidden from screen readers. */
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
 
-import type { IconName } from '../../models/icon';
+import { ICONS, type IconName } from '../../models/icon';
 import { colours, type Tone } from '../../theme/tokens';
 
 interface Props {
@@ -12,9 +12,10 @@ interface Props {
 }
 
 export default function Icon({ name, size = 24, tone = 'soft' }: Props) {
+    const drawing = `<svg viewBox="0 0 24 24">${ICONS[name].body}</svg>`;
     return (
-        <View aria-hidden style={{ width: size, height: size }}>
-            <MaterialCommunityIcons name={name} size={size} color={colours[tone]} />
+        <View aria-hidden style={{ width: size, height: size, pointerEvents: 'none' }}>
+            <SvgXml xml={drawing} width={size} height={size} color={colours[tone]} />
         </View>
     );
 }
