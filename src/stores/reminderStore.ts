@@ -31,6 +31,8 @@ interface ReminderState {
 export function createReminderStore(service: ReminderService, journal: Journal) {
     const turns = new Mutex();
     let stopped = false;
+    /** As it stood when the reminder was last armed. */
+    let wanted = wantedTime();
 
     function wantedTime(): ClockTime | undefined {
         const { reminderOn, wakeTime } = journal.profile.getState().value;
@@ -43,9 +45,10 @@ export function createReminderStore(service: ReminderService, journal: Journal) 
         if (stopped || !journal.profile.getState().loaded) return;
         try {
             const permission = await service.permission();
-            const setFor = permission === 'granted' ? wantedTime() : undefined;
+            wanted = wantedTime();
+            const setFor = permission === 'granted' ? wanted : undefined;
             await (setFor ? service.schedule(setFor, REMINDER_TEXT) : service.cancel(WIND_DOWN_ID));
-            const blocked = permission === 'refused' || (permission === 'undecided' && wantedTime() !== undefined);
+            const blocked = permission === 'refused' || (permission === 'undecided' && wanted !== undefined);
             store.setState({ blocked, setFor, failed: false });
         } catch {
             store.setState({ setFor: undefined, failed: true });
@@ -72,12 +75,7 @@ export function createReminderStore(service: ReminderService, journal: Journal) 
             }),
     }));
 
-    let wanted = wantedTime();
-    function follow() {
-        const before = wanted;
-        wanted = wantedTime();
-        if (wanted !== before) void store.getState().arm();
-    }
+    const follow = () => wantedTime() !== wanted && void store.getState().arm();
     journal.profile.subscribe(follow);
     journal.days.subscribe(follow);
 

@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage';
 import { createReminderStandIn } from '../../../dev/standIns/reminderStandIn';
-import { dateOf, shiftDate } from '../../utils/dates';
+import { dateOf, instantOf, shiftDate } from '../../utils/dates';
 import { openJournal } from '../journalStore';
 import { saveTypedNight } from '../logActions';
 import { createReminderStore } from '../reminderStore';
@@ -40,6 +40,22 @@ test('it follows the usual sleep by itself', async () => {
     for (const days of [1, 2, 3])
         await saveTypedNight(journal, shiftDate(dateOf(Date.now()), -days), { sleepMinutes: 360 });
     await settle();
+    expect(pending()).toEqual(['00:30']);
+});
+
+test('it follows a late night that puts back the time it had before a new day', async () => {
+    const { turnOn, arm, journal, pending } = await setUp();
+    const today = dateOf(Date.now());
+    const slept = (days) => saveTypedNight(journal, shiftDate(today, -days), { sleepMinutes: 360 });
+    for (const days of [1, 2, 28]) await slept(days);
+    await turnOn('07:00');
+
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(instantOf(shiftDate(today, 1), '09:00').getTime());
+    await arm();
+    expect(pending()).toEqual(['22:30']);
+    await slept(0);
+    await settle();
+    clock.mockRestore();
     expect(pending()).toEqual(['00:30']);
 });
 
