@@ -40,6 +40,7 @@ export function findUnrated(sessions: readonly Session[], today: LocalDate): Ses
     const since = shiftDate(today, -RATING_DAYS);
     const [latest] = sessions
         .filter((session) => session.source === 'health' && session.date > since)
-        .sort((a, b) => b.endedAt - a.endedAt);
+        // A stroll must not hide the match before it.
+        .sort((a, b) => Number(a.type === 'walking') - Number(b.type === 'walking') || b.endedAt - a.endedAt);
     return latest?.rpeFrom === 'estimate' ? latest : undefined;
 }

@@ -79,6 +79,10 @@ describe('the workout to confirm', () => {
         expect(findUnrated([imported(), earlier, manualSession()], today).id).toBe('read');
     });
 
+    it('is the session before a walk', () => {
+        expect(findUnrated([imported({ type: 'walking' }), earlier], today).id).toBe('earlier');
+    });
+
     it('is not an older one once the latest is rated, nor one from over a week ago', () => {
         expect(findUnrated([earlier, imported({ rpeFrom: 'player' })], today)).toBeUndefined();
         expect(findUnrated([earlier], '2026-11-15')).toBeUndefined();
