@@ -23,7 +23,7 @@ const FACTOR_THEMES = [
     {
         name: 'load',
         points: -20,
-        text: 'Your training load was well above your usual',
+        text: 'Your weekly load was well above your 4-week average',
         tip: 'Ask your coach how to build up in smaller steps.',
     },
     {
@@ -44,7 +44,7 @@ const PARTS_FOR_A_DOCTOR: BodyPart[] = ['head', 'chest', 'abdomen'];
 
 /** Gravest first. A region's theme is the first of these that recurs. */
 const FEEL_THEMES: { feels: Feel[]; words: string }[] = [
-    { feels: ['pain'], words: 'had pain logged' },
+    { feels: ['pain'], words: 'had open pain' },
     { feels: ['sore'], words: 'was sore' },
     { feels: ['stiff'], words: 'was stiff' },
     { feels: ['stiff', 'sore'], words: 'was stiff or sore' },

@@ -12,5 +12,4 @@ export const outcomesSchema = z.object({
     /** Those on their way to Consensus: at most one for each intervention. */
     waiting: z.array(consensusRoutes.sendOutcome.body),
 });
-export type Outcomes = z.infer<typeof outcomesSchema>;
-export type Outcome = Outcomes['waiting'][number];
+export type Outcome = z.infer<typeof outcomesSchema>['waiting'][number];

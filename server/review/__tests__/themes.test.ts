@@ -25,9 +25,9 @@ test.each([
 test.each([
     [felt('leftCalf', 'sore'), 'Your left calf was sore'],
     [felt('lowerBack', 'stiff'), 'Your lower back was stiff'],
-    [felt('rightKnee', 'pain'), 'Your right knee had pain logged'],
+    [felt('rightKnee', 'pain'), 'Your right knee had open pain'],
     [scored('sleep', -10), 'Your sleep was well short of your usual'],
-    [scored('load', -20), 'Your training load was well above your usual'],
+    [scored('load', -20), 'Your weekly load was well above your 4-week average'],
     [scored('hrv', -16), 'Your HRV was well below your usual'],
     [scored('restingHr', -8), 'Your resting heart rate was well above your usual'],
 ])('%j on three days over five is a theme', (more, text) => {
@@ -50,7 +50,7 @@ test('keeps three: pain, then a flagged spot, then the most frequent', () => {
     ]);
 
     expect(themes).toEqual([
-        { text: 'Your right knee had pain logged on 3 days.', tip: expect.stringContaining('Show it to a physio') },
+        { text: 'Your right knee had open pain on 3 days.', tip: expect.stringContaining('Show it to a physio') },
         { text: 'Your left hamstring was sore on 4 days.', tip: expect.stringContaining('Show it to a physio') },
         { text: 'Your sleep was well short of your usual on 6 days.', tip: expect.stringContaining('wind-down') },
     ]);

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { colours, radius, space, type Tone } from '../../theme/tokens';
-import Ends from './Ends';
 import Text from './Text';
 
 interface Props {
@@ -68,13 +67,13 @@ export default function Bars({ values, labels, guide, tone = 'accent', spoken }:
                     </View>
                 )}
             </View>
-            <Ends>
+            <View style={styles.axis}>
                 {labels.map((label, index) => (
                     <Text key={index} variant="caption" centred style={perBar && styles.barLabel}>
                         {label}
                     </Text>
                 ))}
-            </Ends>
+            </View>
         </View>
     );
 }
@@ -85,5 +84,6 @@ const styles = StyleSheet.create({
     // Phones dash only a whole border, so this shows the top edge of one.
     guide: { position: 'absolute', left: 0, right: 0, height: 1, overflow: 'hidden' },
     dashes: { height: 4, borderWidth: 1, borderStyle: 'dashed', borderColor: colours.text },
-    barLabel: { flex: 1, marginHorizontal: -space.xs },
+    axis: { flexDirection: 'row', justifyContent: 'space-between' },
+    barLabel: { flex: 1 },
 });

@@ -20,7 +20,7 @@ export default function ClubSharingSwitch({ offDetail }: { offDetail?: string })
             ? 'Off on this phone. Go online to see whether you have a club.'
             : 'Off. Link a club with its code first.';
     const details: Record<Sharing, string> = {
-        on: `${name} gets a daily summary. Switch off to delete what it has.`,
+        on: `${name} gets a summary of each day. Switch off to delete them.`,
         elsewhere: `${name} still has what you shared before. Switching off deletes it.`,
         stopping: `Off. What ${name} has is deleted as soon as you are online.`,
         off: link ? (offDetail ?? `Off. ${name} sees nothing about your body.`) : unlinked,
