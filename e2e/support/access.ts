@@ -25,6 +25,7 @@ function stillness(page: Page) {
 export async function inspect(phone: Phone, sign: string | RegExp) {
     const { page } = phone;
     await expect(phone.text(sign).last()).toBeVisible();
+    await page.waitForFunction(() => !document.querySelector('[inert]') === !document.querySelector('[aria-modal]'));
     await stillness(page);
     const { violations } = await new AxeBuilder({ page })
         .setLegacyMode()

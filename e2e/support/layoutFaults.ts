@@ -53,18 +53,17 @@ export function layoutFaults() {
     return [...new Set(faults)];
 }
 
-/** Scales text as a phone's setting does, but with no cap anywhere. Icons keep their size. */
+/** Scales text as a phone's setting does, but with no cap anywhere. */
 export function scaleText(scale: number) {
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea')];
     const rules = new Set<string>();
     document.adoptedStyleSheets = [];
     for (const text of texts) {
-        const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
-        if (/material/i.test(fontFamily)) continue;
+        const { fontSize, lineHeight } = getComputedStyle(text);
         const height = lineHeight === 'normal' ? lineHeight : `calc(${lineHeight} * ${scale})`;
         // By class, so that it also holds for a header that is drawn afresh when it stops being pinned.
         rules.add(
-            `[class="${text.className}"]:not([style*=material]) { font-size: calc(${fontSize} * ${scale}) !important; line-height: ${height} !important }`,
+            `[class="${text.className}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: ${height} !important }`,
         );
     }
     const sheet = new CSSStyleSheet();

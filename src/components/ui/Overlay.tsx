@@ -12,30 +12,22 @@ interface Props {
     children: ReactNode;
 }
 
-/** Listens for Escape, and afterwards hands the focus back to the control that had it. */
-function holdBrowser(escape: () => void) {
-    const opener = document.activeElement as HTMLElement | null;
+function watchEscapeKey(escape: () => void) {
     const onKey = ({ key }: KeyboardEvent) => key === 'Escape' && escape();
     // Captured, because a text field keeps its keys from bubbling.
     document.addEventListener('keydown', onKey, true);
-    return () => {
-        document.removeEventListener('keydown', onKey, true);
-        requestAnimationFrame(() => document.activeElement === document.body && opener?.focus({ preventScroll: true }));
-    };
+    return () => document.removeEventListener('keydown', onKey, true);
 }
 
 function Cover({ onEscape, children }: Props) {
-    const count = use(CoverContext);
+    const cover = use(CoverContext);
     const escape = useEffectEvent(onEscape);
 
-    // In step with the portal, so that opening takes no extra render.
-    useLayoutEffect(() => {
-        count(1);
-        return () => count(-1);
-    }, [count]);
+    // Before the overlay takes the focus, so that the host can tell where to return it.
+    useLayoutEffect(() => cover?.(), [cover]);
     useAndroidBack(onEscape);
     useEffect(() => {
-        if (Platform.OS === 'web') return holdBrowser(() => escape());
+        if (Platform.OS === 'web') return watchEscapeKey(() => escape());
         // A field behind would keep its keyboard over the overlay's buttons.
         Keyboard.dismiss();
     }, []);

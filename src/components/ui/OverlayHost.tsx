@@ -1,24 +1,53 @@
 /** Draws sheets and dialogs over its children, which screen readers and keyboards cannot reach meanwhile. */
-import { createContext, type ReactNode, useReducer } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
-/** Takes 1 as an overlay opens and -1 as it closes. */
-export const CoverContext = createContext<(change: 1 | -1) => void>(() => {});
+/** Called as an overlay opens. What it returns is called as that closes. */
+export const CoverContext = createContext<(() => () => void) | undefined>(undefined);
+
+// Hiding or showing restyles the whole screen, so it waits until the tap's own result has been drawn.
+const HIDE_AFTER_MS = 250;
+const SHOW_AFTER_MS = 100;
+
+function Underlay({ children }: { children: ReactNode }) {
+    const [hidden, setHidden] = useState(false);
+    const open = useRef(0);
+    const opener = useRef<HTMLElement>(null);
+
+    const cover = useCallback(() => {
+        const catchUp = () => setHidden(open.current > 0);
+        if (Platform.OS === 'web' && !document.activeElement?.matches('body, [aria-modal] *')) {
+            opener.current = document.activeElement as HTMLElement;
+        }
+        open.current += 1;
+        setTimeout(catchUp, HIDE_AFTER_MS);
+        return () => {
+            open.current -= 1;
+            setTimeout(catchUp, SHOW_AFTER_MS);
+        };
+    }, []);
+
+    useEffect(() => {
+        if (hidden || !opener.current) return;
+        if (document.activeElement === document.body) opener.current.focus({ preventScroll: true });
+        opener.current = null;
+    }, [hidden]);
+
+    // Phones go by the first, and a browser's Tab key by the second.
+    const reach = { 'aria-hidden': hidden, inert: hidden };
+    return (
+        <View {...reach} collapsable={false} style={styles.fill}>
+            <CoverContext value={cover}>{children}</CoverContext>
+        </View>
+    );
+}
 
 export default function OverlayHost({ children }: { children: ReactNode }) {
-    const [open, count] = useReducer((total: number, change: number) => total + change, 0);
-    // Phones go by the first, and a browser's Tab key by the second.
-    const hidden = { 'aria-hidden': open > 0, inert: open > 0 };
-
     return (
-        <CoverContext value={count}>
-            <Portal.Host>
-                <View {...hidden} collapsable={false} style={styles.fill}>
-                    {children}
-                </View>
-            </Portal.Host>
-        </CoverContext>
+        <Portal.Host>
+            <Underlay>{children}</Underlay>
+        </Portal.Host>
     );
 }
 
