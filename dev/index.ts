@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import type { Services } from '../src/models/services';
 import { createHttpClient } from '../src/services/api/httpService';
@@ -36,4 +37,6 @@ const services: Services = withPersonas({
     watchConnection: createConnectionWatcher(apiUrl),
 });
 
+// A phone does this by default. Without it, a browser lays out every tab under the one that is showing.
+enableScreens();
 registerRootComponent(() => createElement(PhoneFrame, { services }));

@@ -17,6 +17,32 @@ test('the factor sheet adds up, and opens a factor’s chart and an earlier day'
     await expect(page.getByRole('dialog', { name: 'Why 62?' })).not.toContainText('Stiffness');
 });
 
+test('the factor sheet opens on the first frame after launch, and again after being dragged away', async ({
+    phone,
+    page,
+}) => {
+    await phone.startSeasoned();
+    await page.addInitScript(() => {
+        new MutationObserver((_, observer) => {
+            const info = document.querySelector<HTMLElement>('[aria-label="Why this score?"]');
+            if (info) observer.disconnect();
+            info?.click();
+        }).observe(document, { childList: true, subtree: true });
+    });
+    await page.reload();
+    await expect(phone.button('Edit last night')).toBeInViewport();
+
+    await phone.text('Why 80?').hover();
+    await page.mouse.down();
+    await page.mouse.move(100, 820, { steps: 20 });
+    await page.mouse.up();
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await phone.button('Why this score?').dblclick();
+    await phone.tap(/^HRV/);
+    await expect(phone.text('How it counts')).toBeInViewport();
+});
+
 test('a player with no wearable logs, corrects and deletes nights', async ({ phone, page }) => {
     await phone.startEmpty();
     await phone.tap('Log last night');

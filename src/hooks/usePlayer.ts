@@ -9,7 +9,7 @@ import { withTyped } from '../rules/signals';
 import type { Format } from '../services/storage/vaultService';
 import type { Player } from '../stores/playerStore';
 
-const OUT_OF_SIGHT_MS = 150;
+const OUT_OF_SIGHT_MS = 300;
 
 export const PlayerContext = createContext<Player | undefined>(undefined);
 

@@ -25,7 +25,8 @@ export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Health: undefined;
     ChangePassword: undefined;
-    BodyMap: undefined;
+    /** Opens on the side that shows `region`. */
+    BodyMap: { region?: RegionId } | undefined;
     Pain: { region: RegionId } | undefined;
     LogNight: { date: LocalDate };
     Session: { session: Session } | undefined;

@@ -1,6 +1,7 @@
 /** The five tabs. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
+import { useAfterLaunch } from '../components/ui/useAfterLaunch';
 import { useReminderTaps } from '../hooks/useWindDown';
 import type { ScreenProps, TabRoutes } from '../models/routes';
 import HomeScreen from '../screens/HomeScreen';
@@ -15,9 +16,10 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export default function TabNavigator({ navigation }: ScreenProps<'Tabs'>) {
     useReminderTaps(() => navigation.navigate('Recovery'));
+    const screenOptions = { ...stackProps.screenOptions, lazy: !useAfterLaunch(800) };
 
     return (
-        <Tabs.Navigator {...stackProps} tabBar={(props) => <TabBar {...props} />}>
+        <Tabs.Navigator {...stackProps} screenOptions={screenOptions} tabBar={(props) => <TabBar {...props} />}>
             <Tabs.Screen name="Home" component={HomeScreen} />
             <Tabs.Screen name="Staff" component={StaffScreen} />
             <Tabs.Screen name="Training" component={TrainingScreen} />

@@ -94,11 +94,11 @@ export function changeSince(
     const when = isToday ? 'yesterday' : 'the day before';
     if (!earlier) return `No score ${when} to compare with.`;
 
+    const change = readiness.score - earlier.score;
     const moves = FACTOR_NAMES.map((name) => ({ name, moved: pointsOf(readiness, name) - pointsOf(earlier, name) }))
         .filter(({ moved }) => moved !== 0)
-        .sort((a, b) => b.moved - a.moved)
+        .sort((a, b) => (change < 0 ? a.moved - b.moved : b.moved - a.moved))
         .map(({ name, moved }) => `${FACTOR_WORDS[name]}\u00a0${signed(moved)}${caveatOn(name, day, isToday)}`);
-    const change = readiness.score - earlier.score;
     const total = change === 0 ? `Same as ${when}` : `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on ${when}`;
     return moves.length === 0 ? `${total}.` : `${total}: ${moves.join(', ')}.`;
 }

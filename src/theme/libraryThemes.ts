@@ -40,7 +40,7 @@ export const paperTheme: Pick<MD3Theme, 'dark' | 'fonts' | 'colors'> = {
         inversePrimary: colours.page,
         shadow: '#000000',
         scrim: '#000000',
-        backdrop: '#00000099',
+        backdrop: colours.backdrop,
         elevation: {
             level0: 'transparent',
             level1: colours.card,

@@ -6,6 +6,7 @@ export const colours = {
     control: '#2B3841',
     border: '#2E3B44',
     outline: '#71828D',
+    backdrop: '#000000A6',
     text: '#F6F2E7',
     soft: '#B1BEC5',
     accent: '#C9F06B',

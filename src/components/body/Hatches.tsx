@@ -1,4 +1,5 @@
 /** The two hatch patterns: lines for sore and a mesh for pain, so that they differ without colour. */
+import { memo } from 'react';
 import { Defs, Path, Pattern } from 'react-native-svg';
 
 import { colours } from '../../theme/tokens';
@@ -7,7 +8,7 @@ export function hatchFill(id: string, pain: boolean): string {
     return `url(#${id}${pain ? 'pain' : 'sore'})`;
 }
 
-export default function Hatches({ id, size }: { id: string; size: number }) {
+export default memo(function Hatches({ id, size }: { id: string; size: number }) {
     // Each line is drawn through the neighbouring tiles too, so that it has no notch at the corners.
     const offsets = [-size, 0, size];
     const rising = offsets.map((offset) => `M${offset - size} ${2 * size}l${3 * size} ${-3 * size}`).join('');
@@ -22,4 +23,4 @@ export default function Hatches({ id, size }: { id: string; size: number }) {
             </Pattern>
         </Defs>
     );
-}
+});

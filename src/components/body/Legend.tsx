@@ -40,13 +40,13 @@ interface Props {
 export default memo(function Legend({ pain, full }: Props) {
     return (
         <View style={styles.legend}>
-            <Key label={full ? 'Ready: no hard session in the last 48 hours' : 'Ready'} tone="ready" />
-            <View style={styles.legend}>
-                <Key label="Recovering" tone="recovering" />
-                <Key label="Sore" tone="soft" hatched />
-                {pain && <Key label="Pain" tone="pain" hatched />}
-                {full && <Key label="Today" tone="page" outlined />}
+            <View style={full && styles.ownLine}>
+                <Key label={full ? 'Ready: no hard session in the last 48 hours' : 'Ready'} tone="ready" />
             </View>
+            <Key label="Recovering" tone="recovering" />
+            <Key label="Sore" tone="soft" hatched />
+            {pain && <Key label="Pain" tone="pain" hatched />}
+            {full && <Key label="Today" tone="page" outlined />}
         </View>
     );
 });
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
         maxWidth: '100%',
     },
     swatch: { flexShrink: 0 },
+    ownLine: { width: '100%', alignItems: 'center' },
     key: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
 });

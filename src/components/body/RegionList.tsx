@@ -1,4 +1,5 @@
 /** Every region of one view as a button, for screen readers and big thumbs. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type RegionId, REGIONS } from '../../../contract/regions';
@@ -19,7 +20,7 @@ interface Props {
     onPick(region: RegionId): void;
 }
 
-export default function RegionList({ view, body, marks, disabled, onPick }: Props) {
+export default memo(function RegionList({ view, body, marks, disabled, onPick }: Props) {
     return (
         <View style={styles.list}>
             {regionsOn(view).map((region) => {
@@ -41,7 +42,7 @@ export default function RegionList({ view, body, marks, disabled, onPick }: Prop
             })}
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     list: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

@@ -1,4 +1,5 @@
 /** The sum behind a score, from the base down to the total. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Assessment, DataFactor } from '../../models/assessment';
@@ -31,7 +32,7 @@ function Figure({ label, value }: { label: string; value: string | number }) {
     );
 }
 
-export default function FactorList({ assessment, readiness, dayBefore, isToday, onChart }: Props) {
+export default memo(function FactorList({ assessment, readiness, dayBefore, isToday, onChart }: Props) {
     const { up, down, level, limit, feel } = breakdownOf(assessment, readiness, isToday);
     const lines = (rows: FactorRow[]) => rows.map((row) => <FactorLine key={row.name} row={row} onChart={onChart} />);
     const group = (title: string, rows: FactorRow[]) =>
@@ -65,7 +66,7 @@ export default function FactorList({ assessment, readiness, dayBefore, isToday, 
             </Text>
         </>
     );
-}
+});
 
 const styles = StyleSheet.create({
     figure: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

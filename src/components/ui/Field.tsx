@@ -7,7 +7,6 @@ import { TextInput, type TextInputProps } from 'react-native-paper';
 import { colours, GUTTER, radius, space } from '../../theme/tokens';
 import { FieldGroupContext } from './FieldGroup';
 import Problem from './Problem';
-import { SheetInputContext } from './sheetInput';
 import Text from './Text';
 import { FieldScrollContext } from './useFieldScroll';
 
@@ -26,7 +25,6 @@ export default function Field<Values extends FieldValues, Parsed>(props: FieldPr
         field: { ref, value, onChange, onBlur },
         fieldState: { error },
     } = useController({ control, name });
-    const render = use(SheetInputContext);
     const scroll = use(FieldScrollContext);
     const own = useRef<View>(null);
     const group = use(FieldGroupContext);
@@ -54,7 +52,6 @@ export default function Field<Values extends FieldValues, Parsed>(props: FieldPr
                 outlineStyle={styles.outline}
                 style={styles.input}
                 contentStyle={input.multiline && styles.lines}
-                render={render}
                 {...input}
             />
             {error ? <Problem message={error.message} /> : note !== undefined && <Text variant="caption">{note}</Text>}

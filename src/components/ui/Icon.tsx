@@ -1,5 +1,6 @@
 /** A decorative glyph, hidden from screen readers. */
-import { View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { ICONS, type IconName } from '../../models/icon';
@@ -11,11 +12,11 @@ interface Props {
     tone?: Tone;
 }
 
-export default function Icon({ name, size = 24, tone = 'soft' }: Props) {
+export default memo(function Icon({ name, size = 24, tone = 'soft' }: Props) {
     const drawing = `<svg viewBox="0 0 24 24">${ICONS[name].body}</svg>`;
-    return (
-        <View aria-hidden style={{ width: size, height: size, pointerEvents: 'none' }}>
-            <SvgXml xml={drawing} width={size} height={size} color={colours[tone]} />
-        </View>
-    );
-}
+    return <SvgXml aria-hidden xml={drawing} width={size} height={size} color={colours[tone]} style={styles.icon} />;
+});
+
+const styles = StyleSheet.create({
+    icon: { flexShrink: 0, pointerEvents: 'none' },
+});

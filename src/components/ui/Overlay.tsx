@@ -5,12 +5,18 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
 import { CoverContext } from './OverlayHost';
+import { ShownContext } from './Prompt';
 import { useAndroidBack } from './useAndroidBack';
 
 interface Props {
+    /** Laid out, but not shown yet. */
+    waiting?: boolean;
     onEscape(): void;
     children: ReactNode;
 }
+
+// Phones go by the first two, and a browser by the last.
+const UNSEEN = { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as const;
 
 function watchEscapeKey(escape: () => void) {
     const onKey = ({ key }: KeyboardEvent) => key === 'Escape' && escape();
@@ -19,7 +25,7 @@ function watchEscapeKey(escape: () => void) {
     return () => document.removeEventListener('keydown', onKey, true);
 }
 
-function Cover({ onEscape, children }: Props) {
+function Cover({ onEscape }: Pick<Props, 'onEscape'>) {
     const cover = use(CoverContext);
     const escape = useEffectEvent(onEscape);
 
@@ -31,17 +37,25 @@ function Cover({ onEscape, children }: Props) {
         // A field behind would keep its keyboard over the overlay's buttons.
         Keyboard.dismiss();
     }, []);
-
-    return (
-        <Portal>
-            <View collapsable={false} onAccessibilityEscape={onEscape} style={StyleSheet.absoluteFill}>
-                {children}
-            </View>
-        </Portal>
-    );
+    return null;
 }
 
-/** It steps aside while another screen is on top, as after a tap on the reminder. */
-export default function Overlay(props: Props) {
-    return useIsFocused() && <Cover {...props} />;
+export default function Overlay({ waiting, onEscape, children }: Props) {
+    // It steps aside while another screen is on top, as after a tap on the reminder.
+    const shown = useIsFocused() && !waiting;
+    return (
+        <>
+            {shown && <Cover onEscape={onEscape} />}
+            <Portal>
+                <View
+                    aria-hidden={!shown}
+                    collapsable={false}
+                    onAccessibilityEscape={onEscape}
+                    style={[StyleSheet.absoluteFill, !shown && UNSEEN]}
+                >
+                    <ShownContext value={shown}>{children}</ShownContext>
+                </View>
+            </Portal>
+        </>
+    );
 }

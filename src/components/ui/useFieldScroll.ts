@@ -1,6 +1,6 @@
 /** Scrolls the field being typed in clear of the keyboard. A phone only shrinks the scroll view, or shows the caret. */
-import { createContext, useEffect, useMemo, useRef } from 'react';
-import { Keyboard, type ScrollView, type View } from 'react-native';
+import { createContext, useMemo, useRef } from 'react';
+import type { ScrollView, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
 
@@ -17,14 +17,8 @@ interface FieldScroll {
 
 export const FieldScrollContext = createContext<FieldScroll | undefined>(undefined);
 
-/** A sheet refuses to scroll until it has finished rising. */
-const RISE_MS = 300;
-
-/**
- * Give `scroller` and `onLayout={fields.reveal}` to the scroll view, and `content` to its one child.
- * `covered` is how much of the scroll view's foot may still be under the keyboard.
- */
-export function useFieldScroll(covered = 0) {
+/** Give `scroller` and `onLayout={fields.reveal}` to the scroll view, and `content` to its one child. */
+export function useFieldScroll() {
     const scroller = useRef<ScrollView>(null);
     const content = useRef<View>(null);
     const followed = useRef<Followed>(undefined);
@@ -36,7 +30,7 @@ export function useFieldScroll(covered = 0) {
             const frame = scroller.current?.getNativeScrollRef()?.getBoundingClientRect();
             if (!frame) return;
             const { top, bottom } = (group ?? field).getBoundingClientRect();
-            const toShowAll = Math.max(bottom + space.sm + covered - frame.bottom, Math.min(0, top - frame.top));
+            const toShowAll = Math.max(bottom + space.sm - frame.bottom, Math.min(0, top - frame.top));
             // Where it cannot all show, the field wins.
             const move = Math.min(toShowAll, field.getBoundingClientRect().top - frame.top);
             const scrolled = frame.top - content.current.getBoundingClientRect().top;
@@ -49,12 +43,7 @@ export function useFieldScroll(covered = 0) {
                 reveal();
             },
         };
-    }, [covered]);
-
-    useEffect(() => {
-        const shown = Keyboard.addListener('keyboardDidShow', () => setTimeout(fields.reveal, RISE_MS));
-        return () => shown.remove();
-    }, [fields]);
+    }, []);
 
     return { scroller, content, fields };
 }

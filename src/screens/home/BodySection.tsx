@@ -1,16 +1,12 @@
-/** The body card, which opens the body map. */
+/** The body card, which opens the body map on the side of the latest mark. */
 import BodyCard from '../../components/body/BodyCard';
-import { useBodyState } from '../../hooks/useMarks';
+import { useBodyState, useOpenMarks } from '../../hooks/useMarks';
 import { useProfile } from '../../hooks/usePlayer';
 import { useRoutes } from '../../hooks/useRoutes';
 
 export default function BodySection() {
     const routes = useRoutes();
-    return (
-        <BodyCard
-            figure={useProfile().profile.figure}
-            body={useBodyState()}
-            onPress={() => routes.navigate('BodyMap')}
-        />
-    );
+    const [latest] = useOpenMarks();
+    const open = () => routes.navigate('BodyMap', { region: latest?.region });
+    return <BodyCard figure={useProfile().profile.figure} body={useBodyState()} onPress={open} />;
 }

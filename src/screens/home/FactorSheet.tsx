@@ -4,7 +4,7 @@ import { useState } from 'react';
 import FactorList from '../../components/readiness/FactorList';
 import FactorTrend from '../../components/readiness/FactorTrend';
 import Button from '../../components/ui/Button';
-import Sheet from '../../components/ui/Sheet';
+import DragSheet from '../../components/ui/DragSheet';
 import Text from '../../components/ui/Text';
 import { FACTOR_WORDS } from '../../data/factors';
 import { useStoredReadiness, useTrend } from '../../hooks/useReadiness';
@@ -16,6 +16,7 @@ import { longDate } from '../../utils/format';
 import { capitalise } from '../../utils/words';
 
 interface Props {
+    open: boolean;
     week: readonly Assessment[];
     date: LocalDate;
     onLogNight(): void;
@@ -26,7 +27,7 @@ function Trend(props: { factor: DataFactor; assessment: Assessment; isToday: boo
     return <FactorTrend {...props} points={useTrend(props.factor, props.assessment.date, USUAL_DAYS)} />;
 }
 
-export default function FactorSheet({ week, date, onLogNight, onClose }: Props) {
+export default function FactorSheet({ open, week, date, onLogNight, onClose }: Props) {
     const [charted, setCharted] = useState<DataFactor>();
     const beforeTheWeek = useStoredReadiness(shiftDate(date, -1));
     const index = week.findIndex((day) => day.date === date);
@@ -35,18 +36,28 @@ export default function FactorSheet({ week, date, onLogNight, onClose }: Props) 
 
     const { readiness, signals } = assessment;
     const isToday = index === week.length - 1;
+    function close() {
+        setCharted(undefined);
+        onClose();
+    }
+
     if (charted) {
         return (
-            <Sheet title={capitalise(FACTOR_WORDS[charted])} onBack={() => setCharted(undefined)} onClose={onClose}>
+            <DragSheet
+                open={open}
+                title={capitalise(FACTOR_WORDS[charted])}
+                onBack={() => setCharted(undefined)}
+                onClose={close}
+            >
                 <Trend factor={charted} assessment={assessment} isToday={isToday} />
-            </Sheet>
+            </DragSheet>
         );
     }
 
     const dayBefore = index === 0 ? beforeTheWeek : week[index - 1]?.readiness;
     const verb = signals.sleep.reading === undefined ? 'Log' : 'Edit';
     return (
-        <Sheet title={readiness ? `Why ${readiness.score}?` : 'No score'} onClose={onClose}>
+        <DragSheet open={open} title={readiness ? `Why ${readiness.score}?` : 'No score'} onClose={close}>
             {!isToday && (
                 <Text variant="label" tone="accent">
                     {longDate(date)}
@@ -69,6 +80,6 @@ export default function FactorSheet({ week, date, onLogNight, onClose }: Props) 
                 label={`${verb} ${isToday ? 'last' : 'that'} night`}
                 onPress={onLogNight}
             />
-        </Sheet>
+        </DragSheet>
     );
 }

@@ -1,26 +1,25 @@
 /** The last 7 days and today's score. Either opens that day's factors. */
-import { useState } from 'react';
+import { memo, startTransition, useCallback, useState } from 'react';
 
 import ScoreCard from '../../components/readiness/ScoreCard';
 import FixedText from '../../components/ui/FixedText';
+import { useAfterLaunch } from '../../components/ui/useAfterLaunch';
 import WeekStrip from '../../components/ui/WeekStrip';
 import { useWeek } from '../../hooks/useReadiness';
 import { useRoutes } from '../../hooks/useRoutes';
+import type { Assessment } from '../../models/assessment';
 import type { LocalDate } from '../../models/time';
 import FactorSheet from './FactorSheet';
 
-export default function ScoreSection() {
+interface ScoresProps {
+    week: readonly Assessment[];
+    today: Assessment;
+    onExplain(date: LocalDate): void;
+    onLogNight(date: LocalDate): void;
+}
+
+const Scores = memo(function Scores({ week, today, onExplain, onLogNight }: ScoresProps) {
     const routes = useRoutes();
-    const week = useWeek();
-    const [explained, setExplained] = useState<LocalDate>();
-    const today = week.at(-1);
-    if (!today) return null;
-
-    function logNight(date: LocalDate) {
-        setExplained(undefined);
-        routes.navigate('LogNight', { date });
-    }
-
     const days = week.map(({ date, readiness }) => ({
         date,
         spoken: readiness ? `score ${readiness.score}` : 'no score',
@@ -30,18 +29,42 @@ export default function ScoreSection() {
     }));
     return (
         <>
-            <WeekStrip days={days} today={today.date} onPick={setExplained} />
+            <WeekStrip days={days} today={today.date} onPick={onExplain} />
             <ScoreCard
                 assessment={today}
-                onExplain={() => setExplained(today.date)}
-                onLogNight={() => logNight(today.date)}
+                onExplain={() => onExplain(today.date)}
+                onLogNight={() => onLogNight(today.date)}
                 onAddWorkout={() => routes.navigate('Session')}
             />
-            {explained && (
+        </>
+    );
+});
+
+export default function ScoreSection() {
+    const routes = useRoutes();
+    const week = useWeek();
+    const [explained, setExplained] = useState<LocalDate>();
+    const prepared = useAfterLaunch(300);
+    const logNight = useCallback(
+        (date: LocalDate) => {
+            routes.navigate('LogNight', { date });
+            startTransition(() => setExplained(undefined));
+        },
+        [routes],
+    );
+    const today = week.at(-1);
+    if (!today) return null;
+
+    const date = explained ?? today.date;
+    return (
+        <>
+            <Scores week={week} today={today} onExplain={setExplained} onLogNight={logNight} />
+            {(explained || prepared) && (
                 <FactorSheet
+                    open={explained !== undefined}
                     week={week}
-                    date={explained}
-                    onLogNight={() => logNight(explained)}
+                    date={date}
+                    onLogNight={() => logNight(date)}
                     onClose={() => setExplained(undefined)}
                 />
             )}

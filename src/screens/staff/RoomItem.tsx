@@ -23,7 +23,11 @@ export default function RoomItem({ item, onDone }: Props) {
         return (
             <>
                 <ItemCard item={item}>
-                    <Button kind="tonal" label="Update it on the body map" onPress={() => routes.navigate('BodyMap')} />
+                    <Button
+                        kind="tonal"
+                        label="Update it on the body map"
+                        onPress={() => routes.navigate('BodyMap', { region: item.region })}
+                    />
                 </ItemCard>
                 {item.region && <UrgentSigns region={item.region} />}
             </>
