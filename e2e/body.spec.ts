@@ -85,6 +85,26 @@ test('in the pain flow a double tap moves one step, Back takes one back, and Und
     await expect(phone.text('Tap a spot to mark how it feels')).toBeVisible();
 });
 
+test('neither a double tap on what closes nor a swipe lands on the body map', async ({ phone, page }) => {
+    async function doubleTap(control) {
+        await control.click();
+        await page.mouse.down();
+        await page.mouse.up();
+    }
+    await phone.startSeasoned();
+    await phone.openBodyMap();
+    await tapFigure(page, 'front', 0.5, 0.07);
+    await doubleTap(page.getByRole('radio', { name: 'Stiff' }));
+
+    await phone.logPain('Neck', 'Dull', 2);
+    await doubleTap(phone.button('Done'));
+
+    const figure = page.getByRole('img', { name: 'Your body from the front' });
+    await figure.dragTo(figure, { sourcePosition: { x: 180, y: 100 }, targetPosition: { x: 180, y: 200 } });
+    await phone.tap('Go back');
+    await expect(phone.text('Held down by pain')).toBeVisible();
+});
+
 test('a note is never lost without a question, and one that is too long is refused', async ({ phone }) => {
     await phone.startEmpty();
     await phone.openBodyMap();

@@ -17,7 +17,7 @@ test('the factor sheet adds up, and opens a factor’s chart and an earlier day'
     await expect(page.getByRole('dialog', { name: 'Why 62?' })).not.toContainText('Stiffness');
 });
 
-test('the factor sheet opens on the first frame after launch, and again after being dragged away', async ({
+test('the factor sheet opens on the first frame after launch, and again after being dragged right off', async ({
     phone,
     page,
 }) => {
@@ -34,7 +34,7 @@ test('the factor sheet opens on the first frame after launch, and again after be
 
     await phone.text('Why 80?').hover();
     await page.mouse.down();
-    await page.mouse.move(100, 820, { steps: 20 });
+    await page.mouse.move(100, 1000, { steps: 20 });
     await page.mouse.up();
     await expect(page.getByRole('dialog')).toBeHidden();
 

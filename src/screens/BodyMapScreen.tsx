@@ -1,4 +1,5 @@
 /** The body, front and back. Each part reads the marks by itself, so that a tap redraws only what it changes. */
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import MarkRow from '../components/body/MarkRow';
@@ -6,7 +7,7 @@ import ScorePill from '../components/readiness/ScorePill';
 import Button from '../components/ui/Button';
 import Pills from '../components/ui/Pills';
 import Screen from '../components/ui/Screen';
-import { useSettled } from '../components/ui/useSettled';
+import Shield from '../components/ui/Shield';
 import { viewOf } from '../data/regions';
 import { useToday } from '../hooks/useClock';
 import { useOpenMarks } from '../hooks/useMarks';
@@ -28,25 +29,29 @@ function Marks({ onPick }: { onPick(mark: BodyMark): void }) {
     return <MarkRow marks={useOpenMarks()} today={useToday()} onPick={onPick} />;
 }
 
+const ShieldOnArrival = () => useIsFocused() && <Shield />;
+
 export default function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>) {
     const [view, setView] = useState(viewOf(route.params?.region ?? 'head'));
     const spots = useRef<SpotOpener>(null);
-    const disabled = !useSettled();
 
     return (
-        <Screen
-            title="Body map"
-            onBack={navigation.goBack}
-            action={<Score />}
-            top={<Pills tabs label="View" options={VIEWS} value={view} onChange={setView} />}
-            footer={
-                <>
-                    <Marks onPick={({ region, feel }) => spots.current?.open(region, feel === 'pain')} />
-                    <Button label="Hurts" disabled={disabled} onPress={() => navigation.navigate('Pain')} />
-                </>
-            }
-        >
-            <SpotPicker ref={spots} view={view} disabled={disabled} />
-        </Screen>
+        <>
+            <Screen
+                title="Body map"
+                onBack={navigation.goBack}
+                action={<Score />}
+                top={<Pills tabs label="View" options={VIEWS} value={view} onChange={setView} />}
+                footer={
+                    <>
+                        <Marks onPick={({ region, feel }) => spots.current?.open(region, feel === 'pain')} />
+                        <Button label="Hurts" onPress={() => navigation.navigate('Pain')} />
+                    </>
+                }
+            >
+                <SpotPicker ref={spots} view={view} />
+            </Screen>
+            <ShieldOnArrival />
+        </>
     );
 }

@@ -15,12 +15,21 @@ interface Props extends FigureProps {
     onPick(region: RegionId): void;
 }
 
+/** A finger that moves further than this was swiping. */
+const LONGEST_SLIP = 16;
+
+const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({ x: nativeEvent.locationX, y: nativeEvent.locationY });
+
 export default function BodyPicker({ view, disabled, onPick, ...figure }: Props) {
     const frame = useRef<View>(null);
+    const pressed = useRef({ x: 0, y: 0 });
     const sides = figure.small ? ['Left', 'Right'] : ['Your left', 'Your right'];
 
-    function pick({ nativeEvent: { locationX: x, locationY: y } }: GestureResponderEvent) {
-        const region = frame.current && regionAt(figure.drawing, frame.current.getBoundingClientRect(), { x, y });
+    function pick(event: GestureResponderEvent) {
+        const { x, y } = pointOf(event);
+        if (Math.hypot(x - pressed.current.x, y - pressed.current.y) > LONGEST_SLIP) return;
+        const region =
+            frame.current && regionAt(figure.drawing, frame.current.getBoundingClientRect(), pressed.current);
         if (region) onPick(region);
     }
 
@@ -32,6 +41,7 @@ export default function BodyPicker({ view, disabled, onPick, ...figure }: Props)
             aria-label={`Your body from the ${view}. The list has every region.`}
             aria-disabled={disabled}
             onStartShouldSetResponder={() => !disabled}
+            onResponderGrant={(event) => void (pressed.current = pointOf(event))}
             onResponderRelease={pick}
             style={styles.frame}
         >

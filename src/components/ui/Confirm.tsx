@@ -40,7 +40,13 @@ export default function Confirm({ title, text, confirm, cancel = 'Cancel', onCon
 }
 
 const styles = StyleSheet.create({
-    dialog: { maxHeight: '90%', margin: space.md, borderRadius: radius.xl, backgroundColor: colours.card },
+    dialog: {
+        flexShrink: 1,
+        maxHeight: '100%',
+        margin: space.md,
+        borderRadius: radius.xl,
+        backgroundColor: colours.card,
+    },
     content: { flexShrink: 1, gap: space.md, padding: space.lg },
     words: { gap: space.sm },
 });

@@ -7,12 +7,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { type ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { colours, radius, space } from '../../theme/tokens';
 import Overlay from './Overlay';
 import SheetContent, { type SheetProps, sheetSurface } from './SheetContent';
-import { useSettled } from './useSettled';
+import Shield from './Shield';
 
 const SLIDE = { duration: 200 };
 const TALLEST = 880;
@@ -33,11 +35,6 @@ function Backdrop(props: BottomSheetBackdropProps) {
     );
 }
 
-/** Takes the second half of a double tap. */
-function Shield() {
-    return useSettled() ? null : <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
-
 // The library's own handle and background are announced as sliders.
 const Handle = () => <View style={styles.handle} />;
 const Background = ({ style }: BottomSheetBackgroundProps) => <View style={[style, sheetSurface]} />;
@@ -49,6 +46,15 @@ export default function DragSheet({ open, onClose, ...content }: SheetProps & { 
     const { top } = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const close = () => sheet.current?.close();
+
+    // The library's own onClose is not called when the sheet is dragged right off the screen.
+    const position = useSharedValue(-1);
+    useAnimatedReaction(
+        () => position.get() <= -1,
+        (gone, wasGone) => {
+            if (gone && wasGone === false) scheduleOnRN(onClose);
+        },
+    );
 
     useEffect(() => {
         if (!open) {
@@ -78,6 +84,7 @@ export default function DragSheet({ open, onClose, ...content }: SheetProps & { 
                 maxDynamicContentSize={Math.min(TALLEST, height - top - space.md)}
                 onAnimate={(_, to) => to === 0 && clearInterval(asking.current)}
                 onChange={(at) => at === 0 && clearInterval(asking.current)}
+                animatedIndex={position}
                 onClose={onClose}
                 backdropComponent={Backdrop}
                 backgroundComponent={Background}

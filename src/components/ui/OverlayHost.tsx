@@ -3,12 +3,13 @@ import { createContext, type ReactNode, useCallback, useEffect, useRef, useState
 import { Platform, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import { DOUBLE_TAP_MS } from './useSettled';
+
 /** Called as an overlay opens. What it returns is called as that closes. */
 export const CoverContext = createContext<(() => () => void) | undefined>(undefined);
 
-// Hiding or showing restyles the whole screen, so it waits until the tap's own result has been drawn.
+// Hiding restyles the whole screen, so it waits until the tap's own result has been drawn.
 const HIDE_AFTER_MS = 250;
-const SHOW_AFTER_MS = 100;
 
 function Underlay({ children }: { children: ReactNode }) {
     const [hidden, setHidden] = useState(false);
@@ -24,7 +25,8 @@ function Underlay({ children }: { children: ReactNode }) {
         setTimeout(catchUp, HIDE_AFTER_MS);
         return () => {
             open.current -= 1;
-            setTimeout(catchUp, SHOW_AFTER_MS);
+            // Any sooner, and a double tap on the overlay's button would land on the screen.
+            setTimeout(catchUp, DOUBLE_TAP_MS);
         };
     }, []);
 
@@ -37,7 +39,7 @@ function Underlay({ children }: { children: ReactNode }) {
     // Phones go by the first, and a browser's Tab key by the second.
     const reach = { 'aria-hidden': hidden, inert: hidden };
     return (
-        <View {...reach} collapsable={false} style={styles.fill}>
+        <View {...reach} collapsable={false} style={[styles.fill, hidden && styles.outOfReach]}>
             <CoverContext value={cover}>{children}</CoverContext>
         </View>
     );
@@ -53,4 +55,5 @@ export default function OverlayHost({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
+    outOfReach: { pointerEvents: 'none' },
 });

@@ -6,6 +6,7 @@ import { colours, radius, space } from '../../theme/tokens';
 import Button from './Button';
 import IconButton from './IconButton';
 import { roomForWords } from './roomForWords';
+import Shield from './Shield';
 import Text from './Text';
 
 interface Props {
@@ -24,6 +25,7 @@ export default function Toast({ text, failure, onUndo, onDismiss }: Props) {
             </Text>
             {onUndo && <Button kind="text" tone="page" icon="undo" label="Undo" onPress={onUndo} />}
             <IconButton icon="close" label="Dismiss" tone="page" onPress={onDismiss} />
+            <Shield key={text} />
         </View>
     );
 }

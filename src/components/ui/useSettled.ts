@@ -1,7 +1,7 @@
 /** Keeps the second half of a double tap from landing on whatever the first half brought up. */
 import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /** False for a moment after the component mounts. */
 export function useSettled(): boolean {

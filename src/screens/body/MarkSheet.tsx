@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { RegionId } from '../../../contract/regions';
 import Button from '../../components/ui/Button';
 import Columns from '../../components/ui/Columns';
-import Confirm from '../../components/ui/Confirm';
+import DiscardConfirm from '../../components/ui/DiscardConfirm';
 import FieldGroup from '../../components/ui/FieldGroup';
 import Problem from '../../components/ui/Problem';
 import Sheet from '../../components/ui/Sheet';
@@ -59,11 +59,9 @@ export default function MarkSheet({ region, mark, onClose, above, below }: Props
 
     if (leaving) {
         return (
-            <Confirm
+            <DiscardConfirm
                 title="Discard your note?"
                 text={mark ? 'It has not been saved.' : 'Pick Loose, Stiff or Sore to save it.'}
-                confirm="Discard"
-                cancel="Keep editing"
                 onConfirm={leaving.go}
                 onCancel={() => setLeaving(undefined)}
             />

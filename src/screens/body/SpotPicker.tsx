@@ -23,7 +23,6 @@ export interface SpotOpener {
 interface Props {
     ref: Ref<SpotOpener>;
     view: BodyView;
-    disabled: boolean;
 }
 
 const Corners = memo(function Corners({ onList }: { onList(listed: boolean): void }) {
@@ -47,7 +46,7 @@ const Corners = memo(function Corners({ onList }: { onList(listed: boolean): voi
     );
 });
 
-export default function SpotPicker({ ref, view, disabled }: Props) {
+export default function SpotPicker({ ref, view }: Props) {
     const marks = useOpenMarks();
     const body = useBodyState();
     const { figure } = useProfile().profile;
@@ -85,7 +84,6 @@ export default function SpotPicker({ ref, view, disabled }: Props) {
                             view={view}
                             body={body}
                             picked={spot?.region}
-                            disabled={disabled}
                             onPick={open}
                         />
                         <Corners onList={setListed} />

@@ -2,7 +2,7 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
-import Confirm from '../../components/ui/Confirm';
+import DiscardConfirm from '../../components/ui/DiscardConfirm';
 import { useRoutes } from '../../hooks/useRoutes';
 
 export default function DiscardGuard({ unsaved }: { unsaved: boolean }) {
@@ -11,14 +11,5 @@ export default function DiscardGuard({ unsaved }: { unsaved: boolean }) {
     usePreventRemove(unsaved, ({ data }) => setLeaving(data.action));
     if (!leaving) return null;
 
-    return (
-        <Confirm
-            title="Discard your changes?"
-            text="What you entered has not been saved."
-            confirm="Discard"
-            cancel="Keep editing"
-            onConfirm={() => routes.dispatch(leaving)}
-            onCancel={() => setLeaving(undefined)}
-        />
-    );
+    return <DiscardConfirm onConfirm={() => routes.dispatch(leaving)} onCancel={() => setLeaving(undefined)} />;
 }

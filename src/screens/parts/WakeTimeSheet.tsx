@@ -1,6 +1,9 @@
 /** Changes the wake time. The reminder follows by itself. */
+import { useState } from 'react';
+
 import WakeTimeField from '../../components/recovery/WakeTimeField';
 import Button from '../../components/ui/Button';
+import DiscardConfirm from '../../components/ui/DiscardConfirm';
 import FieldGroup from '../../components/ui/FieldGroup';
 import Problem from '../../components/ui/Problem';
 import Sheet from '../../components/ui/Sheet';
@@ -15,8 +18,12 @@ export default function WakeTimeSheet({ wakeTime, onClose }: { wakeTime: ClockTi
     const form = useCheckedForm(wakeTimeForm, { wakeTime: clockEntry(wakeTime) }, (values) =>
         change(values).then(onClose),
     );
+    const { isDirty } = form.formState;
+    const [leaving, setLeaving] = useState(false);
+
+    if (leaving) return <DiscardConfirm onConfirm={onClose} onCancel={() => setLeaving(false)} />;
     return (
-        <Sheet title="When do you wake?" onClose={onClose}>
+        <Sheet title="When do you wake?" onClose={isDirty ? () => setLeaving(true) : onClose}>
             <FieldGroup>
                 <WakeTimeField form={form} />
                 <Problem message={form.problem} />
