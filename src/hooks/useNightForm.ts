@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { PlayerError } from '../models/errors';
 import type { NightReadings } from '../models/healthDay';
 import type { LocalDate } from '../models/time';
 import { nightForm } from '../rules/forms';
@@ -21,6 +22,13 @@ export function useNightForm(date: LocalDate) {
     const text = (value: number | undefined) => (value ? String(value) : '');
 
     function save(readings: NightReadings) {
+        if (
+            (['restingHr', 'hrvMs'] as const).some(
+                (field) => opened?.[field] && !opened.typed?.[field] && !readings[field],
+            )
+        ) {
+            throw new PlayerError('A reading from your device cannot be left empty. Type a figure to replace it.');
+        }
         // A reading left as the device gave it stays the device's, and so keeps its usual.
         const changed = Object.entries(readings).filter(
             ([field, value]) =>

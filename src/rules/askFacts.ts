@@ -27,7 +27,12 @@ function signalFact(name: SignalName, { signals }: Assessment): Fact[] {
 function markFact(mark: BodyMark, spots: readonly WatchedSpot[]): Fact {
     const { region, feel, painType, severity } = mark;
     const spot = lingers(mark) && spots.find((each) => each.region === region);
-    const details = [feel, painType, severity && `${severity} of 10`, spot && `for ${countOf(spot.daysSore, 'day')}`];
+    const details = [
+        feel,
+        painType,
+        severity && `${severity} of 10`,
+        spot && `for ${countOf(spot.inPain ? spot.daysOpen : spot.daysSore, 'day')}`,
+    ];
     return { key: `${region} ${feel}`, text: `${regionTitle(region)}: ${details.filter(Boolean).join(', ')}` };
 }
 

@@ -28,6 +28,8 @@ export interface WatchedSpot {
     region: RegionId;
     since: LocalDate;
     daysSore: number;
+    /** Up to today, confirmed or not, which is how long an open pain has lasted. */
+    daysOpen: number;
     norm: { days: number; learned: boolean };
     flagged: boolean;
     inPain: boolean;
@@ -100,6 +102,7 @@ export function watchedSpots(body: Body, today: LocalDate): WatchedSpot[] {
             region,
             since: current.first,
             daysSore: lengthOf(current),
+            daysOpen: Math.max(lengthOf(current), daysBetween(current.first, today) + 1),
             norm: normOf(past),
             flagged: flags.length > 0,
             inPain: pains.length > 0,

@@ -38,7 +38,10 @@ export function sessionForm(latest: LocalDate) {
         type: sessionSchema.shape.type,
         date: sessionSchema.shape.date.refine((date) => date <= latest, 'A workout cannot be in the future'),
         minutes: z.string().transform((text, context) => {
-            const minutes = readHoursAndMinutes(text) ?? readNumber(text, MINUTES) ?? 0;
+            if (/^\s*\d[\s.,]+\d\d\s*$/.test(text))
+                return refuse(context, 'That could be hours and minutes. Enter whole minutes, such as 90');
+            const minutes =
+                readHoursAndMinutes(text) ?? readNumber(text, MINUTES) ?? 60 * (readNumber(text, HOURS) ?? 0);
             if (Number.isInteger(minutes) && minutes >= 1 && minutes <= MOST_SESSION_MINUTES) return minutes;
             return refuse(context, `Enter whole minutes, from 1 to ${MOST_SESSION_MINUTES}`);
         }),

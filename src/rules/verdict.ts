@@ -58,11 +58,14 @@ function dataReason(readiness: Readiness): string | undefined {
     return clauses.length === 0 ? undefined : `${capitalise(clauses.join('; '))}.`;
 }
 
+function painReason(marks: readonly BodyMark[], { dataScore }: Readiness): string | undefined {
+    const hurting = regionsFeeling(marks, 'pain');
+    if (hurting.length === 0 || dataScore <= PAIN_CAP) return undefined;
+    return `Pain in ${hurting.length === 1 ? `your ${hurting[0]}` : `${hurting.length} spots`} caps it at ${PAIN_CAP}.`;
+}
+
 function feelReason(marks: readonly BodyMark[], readiness: Readiness): string | undefined {
-    if (pointsOf(readiness, 'painCap') < 0) {
-        const hurting = regionsFeeling(marks, 'pain');
-        return `Pain in ${hurting.length === 1 ? `your ${hurting[0]}` : `${hurting.length} spots`} caps it at ${PAIN_CAP}.`;
-    }
+    if (pointsOf(readiness, 'painCap') < 0) return undefined;
     const off = readiness.dataScore - readiness.score;
     const [only, ...others] = marks.filter(({ feel }) => feel === 'stiff' || feel === 'sore');
     if (!only || off === 0) return undefined;
@@ -71,7 +74,8 @@ function feelReason(marks: readonly BodyMark[], readiness: Readiness): string | 
 
 export function reasonOf(assessment: Assessment, readiness: Readiness): string {
     const data = [thinDataReason(assessment), dataReason(readiness)].filter(Boolean).join(' ');
-    return [data || 'Your readings match your usual.', feelReason(assessment.marks, readiness)].join(' ').trim();
+    const felt = [feelReason, painReason].flatMap((reason) => reason(assessment.marks, readiness) ?? []);
+    return [data || 'Your readings match your usual.', ...felt].join(' ');
 }
 
 export function disagreementOf({ readiness, marks, signals }: Assessment): string | undefined {

@@ -45,6 +45,12 @@ export async function openJournal(storage: KeyValueStore, userId: string, today:
         ]);
     }
 
+    /** False while something that scores are made from could not be read. */
+    function isWhole(): boolean {
+        const faulty = Object.keys(shelf.faults.getState());
+        return ![BODY, DAYS, SESSIONS].some(({ name }) => faulty.some((each) => each.startsWith(name)));
+    }
+
     await loadFor(today);
-    return { shelf, profile, body, days, sessions, readiness, oldMarks, loadFor, loadSessionsSince };
+    return { shelf, profile, body, days, sessions, readiness, oldMarks, loadFor, loadSessionsSince, isWhole };
 }

@@ -8,7 +8,7 @@ import type { Journal } from './journalStore';
 
 export async function storeScores(journal: Journal, today: LocalDate): Promise<void> {
     // A score worked out with part of the data missing must not replace a whole one.
-    if (Object.keys(journal.shelf.faults.getState()).length > 0) return;
+    if (!journal.isWhole()) return;
 
     const days = journal.days.getState().rows.map(withTyped);
     const sessions = liveSessions(journal.sessions.getState().rows);

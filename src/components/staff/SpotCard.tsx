@@ -13,8 +13,8 @@ function normText({ days, learned }: WatchedSpot['norm']): string {
 }
 
 export default function SpotCard({ spot }: { spot: WatchedSpot }) {
-    const { region, daysSore, norm, flagged, inPain, showPhysio } = spot;
-    const length = `${countOf(daysSore, 'day')} sore`;
+    const { region, daysSore, daysOpen, norm, flagged, inPain, showPhysio } = spot;
+    const length = `${countOf(inPain ? daysOpen : daysSore, 'day')} sore`;
     return (
         <Card label={regionTitle(region)} tone="medical">
             <Line

@@ -35,6 +35,10 @@ test('pain days and sore days make one episode', () => {
     expect(spotOf(pain, sore(0))).toMatchObject({ daysSore: 10, inPain: false });
 });
 
+test('pain that is never confirmed still grows older', () => {
+    expect(spotOf(mark('neck', 'pain', 24))).toMatchObject({ daysSore: 1, daysOpen: 25, flagged: false });
+});
+
 describe('worth showing a physio', () => {
     test('after a second flag in one episode', () => {
         expect(spotOf(NORM_OF_TWO, sore(5, 3, 0)).showPhysio).toBe(false);

@@ -83,14 +83,16 @@ describe('a workout', () => {
     const check = (typed) => sessionForm(TODAY).safeParse({ ...entry, minutes: '60', ...typed });
     const now = Date.parse(noon(TODAY));
 
-    test.each([' 90 ', '90 min', '1:30', '1h30', '90,0'])('reads "%s" as 90 minutes', (minutes) => {
+    test.each([' 90 ', '90 min', '1:30', '1h30', '90,0', '1,5 h'])('reads "%s" as 90 minutes', (minutes) => {
         expect(check({ minutes }).data.minutes).toBe(90);
     });
 
     test.each([
         [{ minutes: '0' }, /1 to 600/],
         [{ minutes: '601' }, /1 to 600/],
-        [{ minutes: '1.30' }, /whole minutes/],
+        [{ minutes: '1.5' }, /whole minutes/],
+        [{ minutes: '1 30' }, /could be hours/],
+        [{ minutes: '2.00' }, /could be hours/],
         [{ date: ago(-1) }, /future/],
         [{ rpe: undefined }, /effort/],
         [{ type: undefined }, /type/],

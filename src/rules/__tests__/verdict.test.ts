@@ -82,8 +82,13 @@ test('a missing reading, or a pain cap with less to take off, does not pass for 
     const pain = [mark('leftHamstring', 'pain')];
     const yesterday = assessed(steadyThen({ sleepMinutes: 525, restingHr: 54 }), pain);
     expect(change(yesterday, assessed(steadyThen({ sleepMinutes: 300 }), pain))).toBe(
-        'Down 10 on yesterday: resting heart rate +10 (not in yet), pain cap +10 (pain is open), sleep −30.',
+        'Down 10 on yesterday: sleep −30, resting heart rate +10 (not in yet), pain cap +10 (pain is open).',
     );
+});
+
+test('pain is named although soreness has already brought the score to the cap', () => {
+    const day = assessed(steadyThen({ sleepMinutes: 450 }), [mark('leftCalf', 'sore'), mark('neck', 'pain')]);
+    expect(reasonOf(day, day.readiness)).toContain('A sore left calf takes 10 off. Pain in your neck caps it at 40.');
 });
 
 describe('feel and data disagree', () => {

@@ -31,6 +31,15 @@ test('pain is logged by labels alone', async () => {
     expect(screen.getByText(/worth showing a physio/)).toBeOnTheScreen();
 });
 
+test('emptying a reading from the device is refused, not ignored', async () => {
+    await renderApp('seasoned');
+    for (const name of ['Why this score?', 'Edit last night']) await tap(name);
+    fireEvent.changeText(screen.getByLabelText('HRV (ms)'), '');
+    await tap('Save');
+
+    expect(screen.getByText(/cannot be left empty/)).toBeOnTheScreen();
+});
+
 test('tapping the reminder opens the Recovery room', async () => {
     const { reminders } = await renderApp('seasoned');
     await tap('Turn on reminder');

@@ -1,4 +1,6 @@
 /** The three switches that let data leave the phone. */
+import { useIsFocused } from '@react-navigation/native';
+
 import Row from '../../components/ui/Row';
 import { useAction } from '../../hooks/useAction';
 import { useProfile } from '../../hooks/usePlayer';
@@ -9,7 +11,7 @@ export default function SharingSwitches() {
     const { profile, change } = useProfile();
     const consensus = useAction((shareConsensus: boolean) => change({ shareConsensus }));
     const ai = useAction((aiEnabled: boolean) => change({ aiEnabled }));
-    const noAi = useServerQuery('aiStatus', {}).data?.available === false;
+    const noAi = useServerQuery('aiStatus', {}, { enabled: useIsFocused() }).data?.available === false;
 
     return (
         <>

@@ -55,7 +55,12 @@ export default function CodeStep({ onLinked, footer, ...screen }: Props) {
                 />
             )}
             {link ? (
-                <Row icon="alert-outline" tone="amber" title={`You will leave ${name}`} detail={LEAVING} />
+                <Row
+                    icon="alert-outline"
+                    tone="amber"
+                    title={`You will leave ${name}`}
+                    detail={`${LEAVING} Drafts and queued messages are discarded.`}
+                />
             ) : (
                 <Card label="With a club">
                     <Line icon="timer-outline" title="Matchday" detail="Your recovery against the next kick-off" />

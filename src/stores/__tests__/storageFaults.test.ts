@@ -63,6 +63,13 @@ test('a value that cannot be read is not written over, and loads once it can be'
     expect(journal.days.getState().rows.map(({ date }) => date)).toEqual(['2026-12-30', '2027-01-01', TODAY]);
 });
 
+test('damage to a value that no score is made from does not hold scores back', async () => {
+    const journal = await openJournal(createMemoryStorage(new Map([['limberday/me/staffDone', '{']])), 'me', TODAY);
+    await saveTypedNight(journal, TODAY, night);
+    await storeScores(journal, TODAY);
+    expect(journal.readiness.getState().rows).toMatchObject([{ date: TODAY, score: 50 }]);
+});
+
 test('an older version is upgraded step by step', async () => {
     const vault = createVault(createMemoryStorage(), 'me');
     await vault.write({ name: 'count', schema: z.number(), empty: 0 }, 4);

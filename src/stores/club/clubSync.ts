@@ -24,7 +24,7 @@ async function uploadChangedDays({ api, journal, club }: Parts): Promise<void> {
     const link = club.sharedLink();
     const { consent } = club.membership.getState().value;
     // A day worked out with part of the data missing must not replace a whole one.
-    if (!link || !consent || Object.keys(journal.shelf.faults.getState()).length > 0) return;
+    if (!link || !consent || !journal.isWhole()) return;
 
     const history = {
         days: journal.days.getState().rows.map(withTyped),
