@@ -14,6 +14,8 @@ const nativePackages = [
 ];
 
 module.exports = {
+    // Each server test holds a pool of connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(4, require('node:os').availableParallelism()),
     testTimeout: 60_000,
     projects: [
         {

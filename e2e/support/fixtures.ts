@@ -1,5 +1,8 @@
 /** What every journey gets: the app in a browser, and SQL on its database. A console error fails the journey. */
+import { setTimeout } from 'node:timers/promises';
+
 import { test as base, expect } from '@playwright/test';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
 import { withClient } from '../../server/db/connection';
 import { Phone } from './phone';
@@ -14,7 +17,13 @@ export const test = base.extend<{ sql: Sql; phone: Phone }>({
             withClient(stage().databaseUrl, async (client) => (await client.query(text, values)).rows),
         ),
 
-    phone: async ({ page, sql }, provide) => {
+    phone: async ({ page, sql }, provide, info) => {
+        // Most journeys share the server's real clock, and would find another day after midnight.
+        const untilTomorrow = startOfTomorrow().getTime() - Date.now();
+        if (untilTomorrow < info.timeout) {
+            info.setTimeout(info.timeout + untilTomorrow);
+            await setTimeout(untilTomorrow + 1000);
+        }
         // All journeys come from one address, which would soon pass the sign-up limit.
         await sql('delete from rate_limits');
         const errors = [];

@@ -13,7 +13,8 @@ const server = testServer();
 const children = [];
 
 function start(script, settings, ...words) {
-    const env = { DATABASE_URL: server.url, PORT: '0', ...settings };
+    const login = Object.entries(process.env).filter(([name]) => /^(USER|HOME|PG.*)$/.test(name));
+    const env = { ...Object.fromEntries(login), DATABASE_URL: server.url, PORT: '0', ...settings };
     const child = spawn(process.execPath, ['--require', 'tsx/cjs', `server/${script}.ts`, ...words], { env });
     children.push(child);
     let output = '';
