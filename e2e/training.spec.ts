@@ -9,7 +9,7 @@ const total = (phone: Phone, name: string) => phone.page.getByRole('group', { na
 const expectSoFar = (phone: Phone, load: string) => expect(total(phone, `This week so far: ${load}`)).toBeVisible();
 const chart = (phone: Phone) => phone.page.getByRole('img', { name: /^Weekly load/ });
 
-async function saveWorkout(phone: Phone, minutes: string, effort: string) {
+async function fillAndSave(phone: Phone, minutes: string, effort: string) {
     await phone.field('Minutes').fill(minutes);
     await phone.choose(effort);
     await phone.tap('Save');
@@ -29,7 +29,7 @@ test('acceptance 4: 60 minutes at RPE 8 raise the weekly bar by 480, and the mus
 
     await phone.tap('Add a workout');
     await phone.choose('Strength');
-    await saveWorkout(phone, '60', '8');
+    await fillAndSave(phone, '60', '8');
     await expectSoFar(phone, '1,340');
     await expect(chart(phone)).toHaveAccessibleName(/^Weekly load: (week of [^;]+; ){12}this week so far, 1,340$/);
 
@@ -44,9 +44,9 @@ test('a workout is corrected, moved to an earlier month, deleted and brought bac
     await phone.startEmpty();
     await phone.tab('Training');
     await phone.tap('Add a workout');
-    await saveWorkout(phone, '601', '8');
+    await fillAndSave(phone, '601', '8');
     await expect(phone.text('from 1 to 600')).toBeVisible();
-    await saveWorkout(phone, ' 1h30 ', '8');
+    await fillAndSave(phone, ' 1h30 ', '8');
     await expectSoFar(phone, '720');
     await expect(phone.text('building your normal: 0 of 4 weeks')).toBeVisible();
 
@@ -55,7 +55,7 @@ test('a workout is corrected, moved to an earlier month, deleted and brought bac
     await expect(page.getByRole('radio', { name: '13 Nov' })).toBeDisabled();
     await phone.tap('Previous month');
     await phone.choose(/^Saturday,? 31 Oct/);
-    await saveWorkout(phone, '45', '6');
+    await fillAndSave(phone, '45', '6');
     const moved = 'Weekly load: week of 26 Oct, 270; week of 2 Nov, 0; this week so far, 0';
     await expect(chart(phone)).toHaveAccessibleName(moved);
 
@@ -78,7 +78,7 @@ test('an imported workout shows its effort as estimated until the player rates i
     await phone.signUp('seasoned');
     await phone.tab('Training');
     await phone.tap(/^Running.*Imported.*Effort 6, estimated/);
-    await saveWorkout(phone, '30', '4');
+    await fillAndSave(phone, '30', '4');
     await expect(phone.button(/^Running.*Imported.*Effort 4 120$/)).toBeVisible();
 });
 
