@@ -10,6 +10,19 @@ assert(
     "Set EXPO_PUBLIC_API_URL to the server's HTTPS address, such as https://api.example.com.",
 );
 
+// Optional. A policy's page may need a query or a fragment, but a public one needs no password.
+const policyUrl = process.env.PRIVACY_POLICY_URL;
+assert(
+    !policyUrl || (/^https:\/\/[^/\s\\?#@]+([/?#][^\s\\]*)?$/i.test(policyUrl) && URL.canParse(policyUrl)),
+    "Set PRIVACY_POLICY_URL to the privacy policy's public HTTPS address, such as https://example.com/privacy.",
+);
+// Parsing lowers the scheme's case, without which Android finds no browser.
+const policyPlugins = policyUrl ? [['./plugins/withPrivacyPolicy', { url: new URL(policyUrl).href }]] : [];
+
 const config = createAppConfig({ root: '.', appId: 'com.limberday.app' });
 
-module.exports = { ...config, platforms: ['ios', 'android'], plugins: [...config.plugins, './plugins/withHttpsOnly'] };
+module.exports = {
+    ...config,
+    platforms: ['ios', 'android'],
+    plugins: [...policyPlugins, ...config.plugins, './plugins/withHttpsOnly'],
+};

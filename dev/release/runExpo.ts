@@ -5,8 +5,8 @@ import { promisify } from 'node:util';
 
 export const REPOSITORY = path.join(__dirname, '../..');
 
-/** Rejects with the command's output. Nothing contacts `apiUrl`; the release config only needs one. */
-export function runExpo(project: string, args: string[], apiUrl = 'https://api.example.com') {
+/** Rejects with the command's output. Nothing contacts the API's address; the release config only needs one. */
+export function runExpo(project: string, args: string[], settings: Record<string, string> = {}) {
     return promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
         cwd: project,
         env: {
@@ -16,7 +16,8 @@ export function runExpo(project: string, args: string[], apiUrl = 'https://api.e
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',
             EXPO_NO_DOTENV: '1',
-            EXPO_PUBLIC_API_URL: apiUrl,
+            EXPO_PUBLIC_API_URL: 'https://api.example.com',
+            ...settings,
         },
     });
 }

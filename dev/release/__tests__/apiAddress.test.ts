@@ -30,7 +30,8 @@ test.each([
 });
 
 test('Expo shows the refusal without a stack trace', async () => {
-    const { code, stderr } = await runExpo(REPOSITORY, ['config'], 'http://api.example.com').catch((error) => error);
+    const settings = { EXPO_PUBLIC_API_URL: 'http://api.example.com' };
+    const { code, stderr } = await runExpo(REPOSITORY, ['config'], settings).catch((error) => error);
     expect(code).toBe(1);
     expect(stderr).toContain("Set EXPO_PUBLIC_API_URL to the server's HTTPS address");
     expect(stderr).not.toContain('node_modules');

@@ -4,21 +4,28 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import plist from '@expo/plist';
-import { XML } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import { packages } from '../../../package-lock.json';
 import { colours } from '../../../src/theme/tokens';
 import { REPOSITORY, runExpo } from '../runExpo';
 
+const settings = { PRIVACY_POLICY_URL: "https://example.com/@club/players'%20privacy%20policy?a=$b&c=<d>#health" };
+
+function copyProject() {
+    const folder = mkdtempSync(path.join(tmpdir(), 'limberday-prebuild-'));
+    for (const name of ['package.json', 'app.config.js', 'app.config.base.js', 'assets', 'plugins']) {
+        cpSync(path.join(REPOSITORY, name), path.join(folder, name), { recursive: true });
+    }
+    symlinkSync(path.join(REPOSITORY, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
+    return folder;
+}
+
 let copy;
 
 beforeAll(async () => {
-    copy = mkdtempSync(path.join(tmpdir(), 'limberday-prebuild-'));
-    for (const name of ['package.json', 'app.config.js', 'app.config.base.js', 'assets', 'plugins']) {
-        cpSync(path.join(REPOSITORY, name), path.join(copy, name), { recursive: true });
-    }
-    symlinkSync(path.join(REPOSITORY, 'node_modules'), path.join(copy, 'node_modules'), 'junction');
-    await runExpo(copy, ['prebuild', '--no-install']);
+    copy = copyProject();
+    await runExpo(copy, ['prebuild', '--no-install'], settings);
 }, 180_000);
 
 afterAll(() => rmSync(copy, { recursive: true }));
@@ -128,13 +135,66 @@ describe('Android', () => {
         ]);
     });
 
-    test('has what Health Connect needs before it will show its dialog', async () => {
-        const entries = JSON.stringify(await application());
-        expect(entries).toContain('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE');
-        expect(entries).toContain('android.intent.category.HEALTH_PERMISSIONS');
+    test('needs Android 8, as Health Connect does', () => {
         expect(readFileSync(path.join(copy, 'android/gradle.properties'), 'utf8')).toContain(
             'android.minSdkVersion=26',
         );
+    });
+
+    describe("Health Connect's privacy-policy link", () => {
+        const handling = (name, elements) =>
+            elements.filter((element) => JSON.stringify(element['intent-filter']).includes(name)).map(({ $ }) => $);
+        const entriesIn = (app) => ({
+            upToAndroid13: handling('androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE', app.activity),
+            fromAndroid14: handling('android.intent.category.HEALTH_PERMISSIONS', app['activity-alias']),
+        });
+        const leadingTo = (activity) => ({
+            upToAndroid13: [{ 'android:name': activity, 'android:exported': 'true' }],
+            fromAndroid14: [
+                {
+                    'android:targetActivity': activity,
+                    'android:exported': 'true',
+                    'android:permission': 'android.permission.START_VIEW_PERMISSION_USAGE',
+                },
+            ],
+        });
+        /** What a prebuild would make of the project's manifest. It writes nothing. */
+        const introspect = async (project, env) => {
+            const { stdout } = await runExpo(project, ['config', '--type', 'introspect', '--json'], env);
+            return JSON.parse(stdout)._internal.modResults.android.manifest.manifest.application[0];
+        };
+
+        test('leads to the policy activity alone, and the launcher still to the app', async () => {
+            const app = await application();
+            expect(entriesIn(app)).toMatchObject(leadingTo('.PrivacyPolicyActivity'));
+            expect(handling('android.intent.category.LAUNCHER', app.activity)).toMatchObject([
+                { 'android:name': '.MainActivity' },
+            ]);
+        });
+
+        test('has its address as an escaped resource, which the activity reads', async () => {
+            expect(readFileSync(path.join(copy, 'android/app/src/main/res/values/strings.xml'), 'utf8')).toContain(
+                String.raw`<string name="privacy_policy_url" formatted="false">https://example.com/\@club/players\'%20privacy%20policy?a=$b&amp;c=%3Cd%3E#health</string>`,
+            );
+            const main = await AndroidConfig.Paths.getMainActivityAsync(copy);
+            const source = readFileSync(path.join(main.path, '../PrivacyPolicyActivity.kt'), 'utf8');
+            expect(source.split('\n')[0]).toBe(main.contents.match(/^package .+/)[0]);
+            expect(source).toContain('class PrivacyPolicyActivity ');
+            expect(source).toContain('getString(R.string.privacy_policy_url)');
+        });
+
+        test('stays the same through a second prebuild', async () => {
+            expect((await introspect(copy, settings)).activity).toEqual((await application()).activity);
+        });
+
+        test('leads to the app in a build with no address', async () => {
+            const bare = copyProject();
+            const app = await introspect(bare, { PRIVACY_POLICY_URL: '' }).finally(() =>
+                rmSync(bare, { recursive: true }),
+            );
+            expect(entriesIn(app)).toMatchObject(leadingTo('.MainActivity'));
+            expect(app.activity).toHaveLength(1);
+        });
     });
 
     test('is upright, on the page colour from the icon to the first screen', async () => {
