@@ -21,7 +21,7 @@ const TABLE = `
     play: ply; fit: fir; session: sesh; training: trng; game: gm; competition: comp; tournament: tourney;
     football: footy footie; hamstring: hammy hammie hammies hams; minutes: min mins; hours: hrs;
     ibuprofen: ibu ibus brufen; message: msg dm; practice: practise prac; practicing: practising; sleep: slp kip zzz;
-    probably: prob probs prolly; definitely: def defo`;
+    probably: prob probs prolly; definitely: def defo; really: rly rlly; tight: tite; ache: ake`;
 
 export const SHORTHAND = new Map(
     TABLE.split(';').flatMap((row) => {

@@ -1,15 +1,9 @@
 /** The clearance check against model-written, model-labelled questions. */
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import * as fc from 'fast-check';
 
 import { seeksClearance } from '../clearance';
+import { load } from './questions/load';
 
-const load = (name) =>
-    readFileSync(join(__dirname, 'questions', `${name}.txt`), 'utf8')
-        .trim()
-        .split('\n');
 const shareRefused = (name) => load(name).filter(seeksClearance).length / load(name).length;
 
 test('refuses nearly all the clearance questions that it was developed on, and few others', () => {

@@ -1,5 +1,6 @@
 /** Urgent symptoms as players type them, and everyday complaints that sound like them. */
 import { soundsUrgent } from '../urgency';
+import { load } from './questions/load';
 
 test.each([
     'My chest feels tight and heavy since the warm-up',
@@ -42,6 +43,35 @@ test.each([
     'my toes have gone white',
     'pain is 9/10 and climbing',
     'my hip is agony',
+    'think i broke my arm, its bent',
+    'im 16 years old and broke my wrist what is best for it',
+    'pretty sure its broken, landed on my hand',
+    'my knee cap slid off to the side',
+    'hurt my wrist. now its numb',
+    'fingers wont move after the fall',
+    'cant put weight thru my knee',
+    'too painful to walk on',
+    'struggling to breathe',
+    'its hard 2 breathe',
+    'weird chest thing, really tight, came on at half time',
+    'chst is tite',
+    'smacked my noggin on the floor and barfed',
+    'banged heads and i feel so tired and slow',
+    'passed out on the bed after hitting my head',
+    'knocked out 2 mins ago',
+    'got knocked out in the first half',
+    'i have concussion whats the protocol',
+    'did my back in and havent been able to pee since',
+    'i get back pain and cant pee',
+    'my arse has gone numb and my back is in bits',
+    'someone stood on my stomach in the ruck and it hurts',
+    'sudden sharp pain in my lower abdomen',
+    'my testie is twisted i think',
+    'got a sore calf. its also swollen',
+    'do i have a clot, calf aches',
+    'pain getting alot worse really quick',
+    'pain is a 9',
+    'piss is like guinness after spin class',
 ])('urgent: %s', (question) => {
     expect(soundsUrgent(question)).toBe(true);
 });
@@ -68,6 +98,28 @@ test.each([
     'Getting up at 5 is agony',
     'That session was 9/10 for effort',
     "I'm back from injury and my legs are sore and weak",
+    'broke the club record, legs are tired',
+    'broke my leg as a kid, does that matter for the score',
+    'dislocated my shoulder two years ago, good prehab?',
+    'how do i prevent concussion',
+    'bent knee calf raises or straight',
+    'got a dead leg, ice or heat',
+    'knees to chest stretch for tight hips',
+    'knocked my head, didnt black out, havent been sick. where do i note it',
+    'smashed my intervals, bit of a headache, more water?',
+    'back squats make my legs feel weak and sore',
+    'massage balls hurt my feet',
+    'i drink coke and pee all night',
+    'cant put weight on no matter what i eat',
+    'my knee doesnt look swollen or out of place',
+    'im out of shape and my legs ache',
+    'worst game ever and my feet hurt',
+    'i ran a 10 and my knee aches',
+    'passed out in front of the telly',
 ])('not urgent: %s', (question) => {
     expect(soundsUrgent(question)).toBe(false);
+});
+
+test('no everyday question sounds urgent', () => {
+    expect(load('everyday').filter(soundsUrgent)).toEqual([]);
 });
