@@ -12,13 +12,16 @@ import { ME, MY_CLUB, teamList, teamRow } from './teamQuery';
 const feature = 'bookings_on';
 const SLOT = 'id, staff_role as "staffRole", start, minutes, booked_by is not null as mine';
 const UPCOMING = `club_id = ${MY_CLUB} and start > now()`;
+// No slot lasts a day, and that bound lets the index skip the club's past.
+const UNFINISHED = `club_id = ${MY_CLUB} and start > now() - interval '1 day'
+    and start + minutes * interval '1 minute' > now()`;
 
-// The player's own are listed however many open slots come before them.
+// The player's own are listed until they end, however many open slots come before them.
 const listSlots = teamList(
     'slots',
     { feature },
     `(select ${SLOT} from slots where ${UPCOMING} and booked_by is null order by start limit 200)
-     union all (select ${SLOT} from slots where ${UPCOMING} and booked_by = ${ME})
+     union all (select ${SLOT} from slots where ${UNFINISHED} and booked_by = ${ME})
      order by start, id`,
 );
 

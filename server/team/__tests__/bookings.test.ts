@@ -23,6 +23,14 @@ test("lists future slots that are open or the player's own", async () => {
     ]);
 });
 
+test('a booking is listed until it ends', async () => {
+    const underWay = await server.slot(club, { start: inHours(-1), minutes: 90, booked_by: player.id });
+    await server.slot(club, { start: inHours(-1), minutes: 30, booked_by: player.id });
+    await server.slot(club, { start: inHours(-1), minutes: 90 });
+
+    expect((await player.call('slots')).data).toMatchObject([{ id: underWay.id, mine: true }, { id: slot.id }]);
+});
+
 test('a booking is listed however many open slots come first', async () => {
     await times(210, () => server.slot(club));
     const mine = await server.slot(club, { start: inHours(900), booked_by: player.id });

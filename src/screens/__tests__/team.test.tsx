@@ -28,6 +28,22 @@ test('Matchday sets recovery against kick-off, with open pain apart', async () =
     expect(screen.getByText('Not turned on by your club')).toBeOnTheScreen();
 });
 
+test('a booking that has started is listed until it ends, and cannot be cancelled', async () => {
+    const { server } = await renderApp('blank');
+    const start = '2027-01-07T08:40:00Z';
+    server.slots = [
+        { id: randomUUID(), staffRole: 'Physio', start, minutes: 30, mine: true },
+        { id: randomUUID(), staffRole: 'Coach', start, minutes: 20, mine: true },
+        { id: randomUUID(), staffRole: 'Doctor', start, minutes: 30, mine: false },
+    ];
+    await joinClub(server);
+    await tap('Bookings', 'tab');
+
+    expect(screen.getByText(/^Physio/)).toBeOnTheScreen();
+    expect(screen.getByText('Started')).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Cancel|Coach|Doctor)/)).toBeNull();
+});
+
 test('a message that is too long or refused keeps its text', async () => {
     const { server } = await renderApp('blank');
     await joinClub(server);

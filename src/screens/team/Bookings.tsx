@@ -10,18 +10,27 @@ import EmptyState from '../../components/ui/EmptyState';
 import Line from '../../components/ui/Line';
 import Remote from '../../components/ui/Remote';
 import Section from '../../components/ui/Section';
+import Text from '../../components/ui/Text';
 import { useSettled } from '../../components/ui/useSettled';
 import { useNow, useToday } from '../../hooks/useClock';
 import { useClub, useTeamQuery } from '../../hooks/useClub';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useSlotChange } from '../../hooks/useSlotChange';
+import { hasEnded, hasStarted } from '../../rules/slots';
 import { instantText } from '../../utils/format';
 import { capitalise, durationOf } from '../../utils/words';
 import ClubSharingSwitch from '../parts/ClubSharingSwitch';
 
 const SLOTS_AT_A_TIME = 20;
 
-function SlotCard({ link, slot, sharing }: { link: ClubLink; slot: Slot; sharing: boolean }) {
+interface SlotProps {
+    link: ClubLink;
+    slot: Slot;
+    started: boolean;
+    sharing: boolean;
+}
+
+function SlotCard({ link, slot, started, sharing }: SlotProps) {
     const routes = useRoutes();
     const settled = useSettled();
     const change = useSlotChange(link, slot);
@@ -42,18 +51,24 @@ function SlotCard({ link, slot, sharing }: { link: ClubLink; slot: Slot; sharing
                 title={when}
                 detail={`${role} · ${durationOf(slot.minutes)}`}
                 end={
-                    <Button
-                        kind="tonal"
-                        tone={slot.mine ? 'amber' : 'accent'}
-                        label={label}
-                        spoken={`${label} ${role}, ${when}`}
-                        busy={change.busy}
-                        disabled={!settled}
-                        onPress={onPress}
-                    />
+                    started ? (
+                        <Text variant="control" tone="soft">
+                            Started
+                        </Text>
+                    ) : (
+                        <Button
+                            kind="tonal"
+                            tone={slot.mine ? 'amber' : 'accent'}
+                            label={label}
+                            spoken={`${label} ${role}, ${when}`}
+                            busy={change.busy}
+                            disabled={!settled}
+                            onPress={onPress}
+                        />
+                    )
                 }
             />
-            {asking && (
+            {asking && !started && (
                 <Confirm
                     title="Cancel this booking?"
                     text={`${role}, ${when}. Someone else can then book it.`}
@@ -74,12 +89,17 @@ function Slots({ link, slots }: { link: ClubLink; slots: Slot[] }) {
     const sharing = useClub().sharing === 'on';
     const now = useNow();
     const [shown, setShown] = useState(SLOTS_AT_A_TIME);
-    const coming = slots.filter(({ start }) => Date.parse(start) > now);
-    const mine = coming.filter((slot) => slot.mine);
-    const open = coming.filter((slot) => !slot.mine);
+    const mine = slots.filter((slot) => slot.mine && !hasEnded(slot, now));
+    const open = slots.filter((slot) => !slot.mine && !hasStarted(slot, now));
     // A booking moves the cards, so each starts afresh and ignores the second half of a double tap.
     const card = (slot: Slot) => (
-        <SlotCard key={`${slot.id} ${mine.length}`} link={link} slot={slot} sharing={sharing} />
+        <SlotCard
+            key={`${slot.id} ${mine.length}`}
+            link={link}
+            slot={slot}
+            started={hasStarted(slot, now)}
+            sharing={sharing}
+        />
     );
 
     return (
