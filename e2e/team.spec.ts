@@ -110,6 +110,33 @@ test('acceptance 9: seeing a club message sets its readAt, and fetching it does 
     }).toPass();
 });
 
+test('Team and Messages show an unread message until it is seen, even offline and unshared', async ({
+    page,
+    phone,
+    club,
+}) => {
+    const marked = page.getByRole('tab', { name: /^(Team|Messages), unread message$/ });
+    await phone.startEmpty();
+    await club.join('Not now');
+    await phone.tab('Home');
+    await club.addForPlayer('messages', { body: 'Bring trainers' });
+    await phone.comeBack();
+    await marked.click();
+    await expect(marked).toHaveCount(2);
+
+    await phone.loseServer();
+    await phone.tab('Messages');
+    await expect(marked).toHaveCount(0);
+
+    await phone.tab('Matchday');
+    await club.addForPlayer('messages', { body: 'And boots' });
+    await regainServer(phone);
+    await expect(marked).toHaveCount(2);
+    await club.set('messages_on = false');
+    await phone.comeBack();
+    await expect(marked).toHaveCount(0);
+});
+
 test('acceptance 12: a message written offline is queued, and sends when back online', async ({
     phone,
     club,

@@ -69,7 +69,7 @@ export function useUnsent(link: ClubLink) {
     };
 }
 
-/** Tells the club, now or when there is a connection, that its messages among `seen` have been read. */
+/** Notes the club's messages among `seen` as read. The club is told once the player is online and sharing. */
 export function useReceipts(link: ClubLink, seen: Message[]): void {
     const { outbox } = usePlayer();
     const clubId = link.club.id;

@@ -6,6 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import FixedText from '../components/ui/FixedText';
 import Icon from '../components/ui/Icon';
 import Touchable from '../components/ui/Touchable';
+import UnreadDot, { unreadName } from '../components/ui/UnreadDot';
+import { useAfterLaunch } from '../components/ui/useAfterLaunch';
+import { useUnread } from '../hooks/useThread';
 import type { IconName } from '../models/icon';
 import type { TabRoutes } from '../models/routes';
 import { colours, space } from '../theme/tokens';
@@ -18,6 +21,36 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
     More: 'dots-horizontal',
 };
 
+interface TabProps {
+    name: keyof TabRoutes;
+    chosen: boolean;
+    unread?: boolean;
+    onPress(): void;
+}
+
+function Tab({ name, chosen, unread, onPress }: TabProps) {
+    const tone = chosen ? 'accent' : 'soft';
+    return (
+        <Touchable
+            role="tab"
+            aria-label={unread ? unreadName(name) : name}
+            aria-selected={chosen}
+            onPress={onPress}
+            style={styles.tab}
+        >
+            <Icon name={ICONS[name]} tone={tone} />
+            <FixedText text={name} variant="tag" tone={tone} largest={1.2} />
+            {unread && <UnreadDot style={styles.dot} />}
+        </Touchable>
+    );
+}
+
+/** A component of its own, so that a message redraws no other tab. */
+function TeamTab(props: TabProps) {
+    const launched = useAfterLaunch(800);
+    return <Tab {...props} unread={useUnread(launched)} />;
+}
+
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
         <View testID="tab bar" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -29,20 +62,14 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             />
             <View role="tablist" style={styles.tabs}>
                 {state.routes.map(({ key, name }, index) => {
-                    const chosen = index === state.index;
-                    const tone = chosen ? 'accent' : 'soft';
+                    const Item = name === 'Team' ? TeamTab : Tab;
                     return (
-                        <Touchable
+                        <Item
                             key={key}
-                            role="tab"
-                            aria-label={name}
-                            aria-selected={chosen}
+                            name={name as keyof TabRoutes}
+                            chosen={index === state.index}
                             onPress={() => navigation.navigate(name)}
-                            style={styles.tab}
-                        >
-                            <Icon name={ICONS[name as keyof TabRoutes]} tone={tone} />
-                            <FixedText text={name} variant="tag" tone={tone} largest={1.2} />
-                        </Touchable>
+                        />
                     );
                 })}
             </View>
@@ -55,4 +82,5 @@ const styles = StyleSheet.create({
     rule: { height: 2 },
     tabs: { flexDirection: 'row' },
     tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+    dot: { top: 6, left: '50%', marginLeft: 11 },
 });

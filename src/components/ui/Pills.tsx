@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { colours, radius, space } from '../../theme/tokens';
 import Text from './Text';
 import Touchable from './Touchable';
+import UnreadDot, { unreadName } from './UnreadDot';
 
 interface Props<Value> {
     /** Read out as the group's name. */
     label: string;
-    options: readonly { value: Value; label: string }[];
+    options: readonly { value: Value; label: string; unread?: boolean }[];
     value: Value | undefined;
     onChange(value: NoInfer<Value>): void;
     /** One joined bar that switches between views, in place of separate pills. */
@@ -27,6 +28,7 @@ export default function Pills<Value extends string>({ label, options, value, onC
                         {...(tabs
                             ? { role: 'tab', 'aria-selected': chosen }
                             : { role: 'radio', 'aria-checked': chosen })}
+                        aria-label={option.unread ? unreadName(option.label) : undefined}
                         disabled={disabled}
                         onPress={() => onChange(option.value)}
                         style={[
@@ -38,6 +40,7 @@ export default function Pills<Value extends string>({ label, options, value, onC
                         <Text variant="control" tone={chosen ? 'page' : 'text'} centred>
                             {option.label}
                         </Text>
+                        {option.unread && <UnreadDot tone={chosen ? 'page' : 'accent'} style={styles.dot} />}
                     </Touchable>
                 );
             })}
@@ -56,4 +59,5 @@ const styles = StyleSheet.create({
     },
     tab: { flexGrow: 1, paddingHorizontal: space.sm, borderWidth: 3, borderColor: colours.control },
     chosen: { backgroundColor: colours.accent },
+    dot: { top: space.xs, right: space.sm },
 });

@@ -26,12 +26,12 @@ interface ThreadProps {
     link: ClubLink;
     messages: Message[];
     thread: ReturnType<typeof useThread>;
-    sendsReceipts: boolean;
+    watched: boolean;
     /** Goes under the newest message. */
     children: ReactNode;
 }
 
-function Thread({ link, messages, thread: { older, refetch }, sendsReceipts, children }: ThreadProps) {
+function Thread({ link, messages, thread: { older, refetch }, watched, children }: ThreadProps) {
     const today = useToday();
     const pull = useAction(() => refetch());
     const puller = <RefreshControl refreshing={pull.busy} tintColor={colours.accent} onRefresh={pull.run} />;
@@ -40,7 +40,7 @@ function Thread({ link, messages, thread: { older, refetch }, sendsReceipts, chi
         (view: { viewableItems: ViewToken[] }) => setInView(view.viewableItems.map(({ key }) => key)),
         [],
     );
-    useReceipts(link, sendsReceipts ? messages.filter(({ id }) => inView.includes(id)) : []);
+    useReceipts(link, watched ? messages.filter(({ id }) => inView.includes(id)) : []);
 
     const list = useRef<FlatList<Message>>(null);
     const justWritten = useUnsent(link).unsent.at(-1)?.id;
@@ -128,7 +128,7 @@ export default function Messages({ link }: { link: ClubLink }) {
     return (
         <View style={styles.frame}>
             <View style={styles.inset}>{state}</View>
-            <Thread link={link} messages={thread.data} thread={thread} sendsReceipts={watched && sharing}>
+            <Thread link={link} messages={thread.data} thread={thread} watched={watched}>
                 {ending}
             </Thread>
         </View>

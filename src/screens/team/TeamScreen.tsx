@@ -12,13 +12,21 @@ import { useClub, useClubLink } from '../../hooks/useClub';
 import { useComposer } from '../../hooks/useOutbox';
 import { useRoutes } from '../../hooks/useRoutes';
 import { useTeamRefresh } from '../../hooks/useTeamRefresh';
+import { useUnread } from '../../hooks/useThread';
 import type { TabRoutes } from '../../models/routes';
 import Bookings from './Bookings';
 import CodeStep from './CodeStep';
 import Matchday from './Matchday';
 import Messages from './Messages';
 
-const TABS = (['Matchday', 'Bookings', 'Messages'] as const).map((value) => ({ value, label: value }));
+const TABS = ['Matchday', 'Bookings', 'Messages'] as const;
+type Tab = (typeof TABS)[number];
+
+function TeamPills(choice: { value: Tab; onChange(tab: Tab): void }) {
+    const unread = useUnread();
+    const options = TABS.map((value) => ({ value, label: value, unread: unread && value === 'Messages' }));
+    return <Pills tabs label="Team" options={options} {...choice} />;
+}
 
 function Reply({ link }: { link: ClubLink }) {
     return <Composer {...useComposer(link)} canSend={useClub().sharing === 'on'} />;
@@ -48,7 +56,7 @@ export default function TeamScreen({ route: { params } }: BottomTabScreenProps<T
                     <IconButton icon="cog-outline" label="Club settings" onPress={() => routes.navigate('Club')} />
                 </>
             }
-            top={<Pills tabs label="Team" options={TABS} value={tab} onChange={setTab} />}
+            top={<TeamPills value={tab} onChange={setTab} />}
             footer={tab === 'Messages' && link.club.messagesOn && <Reply link={link} />}
             ownScroll={tab === 'Messages'}
             onRefresh={refresh}
