@@ -16,8 +16,8 @@ const bookmark = z.object({
 });
 export type Bookmark = z.infer<typeof bookmark>;
 
-/** The phone's offset from UTC at the last read that it made in a time zone. */
-const zoneStay = z.object({ until: z.number(), offsetMinutes: z.number() });
+/** The first and last reads that the phone made in a time zone, and its offset from UTC at the last. */
+const zoneStay = z.object({ from: z.number().optional(), until: z.number(), offsetMinutes: z.number() });
 export type ZoneStay = z.infer<typeof zoneStay>;
 
 export const healthLogSchema = z.object({

@@ -58,6 +58,7 @@ async function writeSessions({ sessions }: Journal, read: WorkoutRead): Promise<
 export async function importHealth({ reader, journal, log, readable, now, onProgress }: ImportJob) {
     const today = dateOf(now);
     const before = log.getState().value;
+    const zones = zonesAfterRead(before.zones, now);
     const plans = new Map(readable.map((kind) => [kind, batchesToRead(before.bookmarks[kind], today)]));
     const rounds = Math.max(...[...plans.values()].map((plan) => plan.length));
     const found = new Set<HealthKind>();
@@ -81,7 +82,7 @@ export async function importHealth({ reader, journal, log, readable, now, onProg
         const sureFrom = reader.sureDays && found.size > 0 ? shiftDate(today, -reader.sureDays) : undefined;
         const patches: HealthDay[] = [];
         for (const { kind, range, samples } of results.filter((result) => 'samples' in result)) {
-            const { workouts, ...readings } = inOriginalZones(samples, before.zones);
+            const { workouts, ...readings } = inOriginalZones(samples, zones);
             if (!workouts) {
                 const read = daysFrom(readings, range, { days: journal.days.getState().rows, hrvDays });
                 patches.push(...read.patches);
@@ -97,7 +98,6 @@ export async function importHealth({ reader, journal, log, readable, now, onProg
             if (found.has(kind)) bookmarks[kind] = { since: today, owed: [...owed] };
             else if (owed.length === 0) bookmarks[kind] = bookmarkAfterNothing(bookmarks[kind], today);
         }
-        const zones = zonesAfterRead(before.zones, now);
         await log
             .getState()
             .update((value) => ({ ...value, bookmarks, zones, hrvDays: recentHrvDays(hrvDays, today) }));

@@ -2,10 +2,11 @@ import * as fc from 'fast-check';
 
 import { datesEnding, shiftDate } from '../../../utils/dates';
 import { batchesToRead, datesIn, spanToRead } from '../ranges';
+import { reconcileMonth } from '../reconcile';
 import { pickRestingHr } from '../restingHr';
 import { nightsFrom } from '../sleep';
 import { inOriginalZones, zonesAfterRead } from '../zones';
-import { at, restingHr, sleep } from './builders';
+import { at, restingHr, sleep, workout } from './builders';
 
 const today = '2026-11-10';
 const datesOf = (batches) => [...batches].reverse().flatMap(datesIn);
@@ -50,7 +51,7 @@ describe('after a flight from Tokyo to London', () => {
         ['before', sleep('10 14:00', '10 21:00')],
         ['after', sleep('10 20:00', '11 03:00')],
     ])('dates a night slept %s the flight by its morning, with no read in between', (_, night) => {
-        const samples = inOriginalZones({ sleep: [night] }, [tokyo]);
+        const samples = inOriginalZones({ sleep: [night] }, zonesAfterRead([tokyo], at('11 09:00')));
         expect(nightsFrom(samples.sleep)).toMatchObject([{ date: '2026-11-11' }]);
     });
 
@@ -62,7 +63,7 @@ describe('after a flight from Tokyo to London', () => {
                     sleep: [sleep('09 14:00', '09 22:00'), sleep('10 23:00', '11 07:00')],
                     restingHr: [restingHr('09 15:00', '09 15:00', 52)],
                 },
-                zones,
+                zonesAfterRead(zones, at('11 09:00')),
             );
             expect(nightsFrom(samples.sleep)).toMatchObject([
                 { date: '2026-11-10', wakeTime: '07:00' },
@@ -75,5 +76,21 @@ describe('after a flight from Tokyo to London', () => {
     it('does not mistake a clock change for one', () => {
         const summer = { until: at('10-24 12:00'), offsetMinutes: 60 };
         expect(zonesAfterRead([summer], at('10-26 12:00'))).toEqual([{ until: at('10-26 12:00'), offsetMinutes: 0 }]);
+    });
+});
+
+describe('a workout with no zone, first read after flying from Auckland to London', () => {
+    const auckland = { until: at('08 18:00'), offsetMinutes: 780 };
+    const range = { first: '2026-11-01', last: '2026-11-20' };
+
+    it.each([
+        ['nearer the last read there', '09 20:00', '09 21:00', '2026-11-10'],
+        ['nearer the first read here', '11 18:00', '11 19:00', '2026-11-11'],
+        ['in Auckland’s small hours', '09 14:00', '09 15:00', '2026-11-09'],
+        ['after the first read here, but synced late', '12 19:00', '12 20:00', '2026-11-12'],
+    ])('keeps its own day when it is %s', (_, start, end, date) => {
+        const zones = [at('12 08:00'), at('19 08:00')].reduce(zonesAfterRead, [auckland]);
+        const { workouts } = inOriginalZones({ workouts: [workout('run', start, end)] }, zones);
+        expect(reconcileMonth('2026-11', [], [], { workouts, range })).toMatchObject([{ date }]);
     });
 });
