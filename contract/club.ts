@@ -41,10 +41,12 @@ const sharedDay = z.strictObject({
 });
 export type SharedDay = z.infer<typeof sharedDay>;
 
+export const DAYS_A_CALL = 7;
+
 const sharedDays = z
     .array(sharedDay)
     .min(1)
-    .max(7)
+    .max(DAYS_A_CALL)
     .refine((days) => new Set(days.map((day) => day.date)).size === days.length, 'Send each date once');
 
 export const playerName = typedText('the name your club knows you by', 80);

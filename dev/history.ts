@@ -5,6 +5,7 @@ import type { StoredDay } from '../src/models/healthDay';
 import type { Session } from '../src/models/session';
 import type { KeyValueStore } from '../src/models/storage';
 import type { LocalDate } from '../src/models/time';
+import { firstRescoredDay } from '../src/rules/assessment';
 import { retireOldMarks } from '../src/rules/episodes';
 import { bodyDataOn, readinessOf } from '../src/rules/readiness';
 import { openJournal } from '../src/stores/journalStore';
@@ -67,7 +68,7 @@ export async function writeHistory(storage: KeyValueStore, userId: string, today
         const data = bodyDataOn(days.slice(from, index + 1), sessions.slice(2 * from, 2 * index), date);
         return readinessOf(data, marksOf(date, index), date) ?? [];
     });
-    const { kept, retired } = retireOldMarks({ marks: earlier.flatMap(marksOf), past: {} }, today);
+    const { kept, retired } = retireOldMarks({ marks: earlier.flatMap(marksOf), past: {} }, firstRescoredDay(today));
 
     await file(journal.days, days);
     await file(journal.sessions, sessions);

@@ -5,12 +5,21 @@ import { clubRoutes } from '../../contract/club';
 import { localDate } from '../../contract/fields';
 import { outgoingMessage } from '../../contract/team';
 
+const consent = z.object({
+    since: localDate,
+    /** The first day that the club may not yet hold in its final form. Without it, the last 7 days are due. */
+    dueFrom: localDate.optional(),
+    /** The days that are due, as they were uploaded, in JSON. */
+    sent: z.array(z.string()),
+});
+export type Consent = z.infer<typeof consent>;
+
 /** Everything beside `link` is about that one link, and goes when it ends. */
 export const membershipSchema = z.object({
     /** As the server last gave it. Unset until it has been asked. */
     link: clubRoutes.linkClub.reply.nullish(),
-    /** Given on this phone. `sent` holds the recent days as they were uploaded, in JSON. */
-    consent: z.object({ since: localDate, sent: z.array(z.string()) }).optional(),
+    /** Given on this phone. */
+    consent: consent.optional(),
     /** What the player has taken back, until the server confirms it. */
     withdrawal: z.enum(['sharing', 'link']).optional(),
     /** The month of the latest review that was opened. */

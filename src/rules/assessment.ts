@@ -3,13 +3,15 @@ import type { Assessment, BodyData } from '../models/assessment';
 import type { BodyMark } from '../models/body';
 import type { HealthDay } from '../models/healthDay';
 import type { LocalDate } from '../models/time';
-import { datesEnding } from '../utils/dates';
+import { datesEnding, shiftDate } from '../utils/dates';
 import type { Effort } from './load';
 import { marksOpenOn, openMarks } from './marks';
 import { bodyDataOn, readinessOf } from './readiness';
 
 /** Health data arrives late, so this many days are worked out afresh. Older scores are left alone. */
 const RESCORED_DAYS = 7;
+
+export const firstRescoredDay = (today: LocalDate) => shiftDate(today, 1 - RESCORED_DAYS);
 
 type DatedData = BodyData & { date: LocalDate };
 

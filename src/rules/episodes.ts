@@ -11,8 +11,8 @@ const EPISODES_FOR_NORM = 2;
 const FLAGS_FOR_PHYSIO = 2;
 const FLAG_WINDOW_DAYS = 90;
 const PHYSIO_SEVERITY = 7;
-/** Marks stay to hand while a day that they touch can still be rescored. */
-const KEPT_DAYS = 8;
+/** A mark can join an episode that ended the day before, and a flight west can take today back a day. */
+const SPARE_DAYS = 2;
 
 const NO_PAST: RegionPast = { lengths: {}, flags: [] };
 
@@ -112,9 +112,9 @@ export function watchedSpots(body: Body, today: LocalDate): WatchedSpot[] {
     return spots.sort((a, b) => b.daysSore - a.daysSore);
 }
 
-/** Splits off the marks that no score or flag needs any more, leaving their episodes' summary in `past`. */
-export function retireOldMarks(body: Body, today: LocalDate): { kept: Body; retired: BodyMark[] } {
-    const cutOff = shiftDate(today, -KEPT_DAYS);
+/** Splits off the marks that no day from `first` on needs, leaving their episodes' summary in `past`. */
+export function retireOldMarks(body: Body, first: LocalDate): { kept: Body; retired: BodyMark[] } {
+    const cutOff = shiftDate(first, -SPARE_DAYS);
     const retired = body.marks.filter((mark) => !lingers(mark) && mark.date < cutOff);
     const past = { ...body.past };
     for (const region of regionsOf(body.marks)) {

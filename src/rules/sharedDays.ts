@@ -2,16 +2,23 @@
 import type { SharedDay } from '../../contract/club';
 import type { Assessment } from '../models/assessment';
 import type { Body } from '../models/body';
+import type { Consent } from '../models/club';
 import type { HealthDay } from '../models/healthDay';
+import type { Readiness } from '../models/readiness';
 import type { LocalDate } from '../models/time';
-import { inDaysBefore, shiftDate } from '../utils/dates';
-import { assess, weekOfData } from './assessment';
+import { datesEnding, daysBetween, earliest, inDaysBefore, latest, shiftDate } from '../utils/dates';
+import { assess, firstRescoredDay } from './assessment';
 import { type WatchedSpot, watchedSpots } from './episodes';
 import { type Effort, loadOf } from './load';
+import { bodyDataOn } from './readiness';
+
+/** Marks stay out of the archive while their days are due, so a server that never answers cannot slow the app. */
+const MOST_DAYS_DUE = 13 * 7;
 
 interface History {
     days: readonly HealthDay[];
     sessions: readonly Effort[];
+    scores: readonly Readiness[];
     body: Body;
 }
 
@@ -35,13 +42,19 @@ function bodyOn({ date, marks: open }: Assessment, body: Body): Body {
     return { ...body, marks: made.map((mark) => open.find(({ id }) => id === mark.id) ?? mark) };
 }
 
-/** The days whose scores can still change, leaving out any before `since`, when the player agreed. */
-export function sharedDaysOf({ days, sessions, body }: History, since: LocalDate, today: LocalDate): SharedDay[] {
-    return weekOfData(days, sessions, today)
-        .filter(({ date }) => date >= since)
-        .map((data) => {
-            const day = assess(data, body.marks, today);
-            const spots = watchedSpots(day.date === today ? body : bodyOn(day, body), day.date);
-            return sharedDayOf(day, spots, loadOf(inDaysBefore(sessions, shiftDate(day.date, 1), 7)));
-        });
+/** The first day to upload, which is never before the player agreed. */
+export function firstDayDue({ since, dueFrom }: Consent, today: LocalDate): LocalDate {
+    const owed = earliest(dueFrom ?? today, firstRescoredDay(today));
+    return latest(owed, latest(since, shiftDate(today, 1 - MOST_DAYS_DUE)));
+}
+
+/** Each day from `first` to today. One too old to be rescored keeps the score that the player saw, if they saw one. */
+export function sharedDaysOf({ days, sessions, scores, body }: History, first: LocalDate, today: LocalDate) {
+    const settled = scores.filter(({ date }) => date < firstRescoredDay(today));
+    return datesEnding(today, daysBetween(first, today) + 1).map((date) => {
+        const day = assess({ date, ...bodyDataOn(days, sessions, date) }, body.marks, today);
+        const readiness = settled.find((score) => score.date === date) ?? day.readiness;
+        const spots = watchedSpots(date === today ? body : bodyOn(day, body), date);
+        return sharedDayOf({ ...day, readiness }, spots, loadOf(inDaysBefore(sessions, shiftDate(date, 1), 7)));
+    });
 }

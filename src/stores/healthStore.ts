@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { PlayerError } from '../models/errors';
 import { HEALTH_KINDS, HealthError, type HealthKind, type HealthReader, type HealthReport } from '../models/health';
 import type { HealthLog } from '../models/healthLog';
+import type { LocalDate } from '../models/time';
 import { bookmarksAfterGrant } from '../rules/health/ranges';
 import { HEALTH_LOG } from '../services/storage/formats';
 import { dateOf } from '../utils/dates';
@@ -13,6 +14,8 @@ import type { Journal } from './journalStore';
 
 interface HealthState extends HealthReport, Pick<HealthReader, 'storeName' | 'accessHint' | 'openSettings'> {
     reading: boolean;
+    /** The day of the latest read, unless it failed in a way that may pass. */
+    readOn?: LocalDate;
     /** From 0 to 1 while the first weeks are read. Routine reads have none. */
     progress?: number;
     /** Asks for access and starts a read. Resolves once the player has answered, without waiting for that read. */
@@ -27,6 +30,14 @@ interface HealthParts {
     journal: Journal;
     now: () => number;
 }
+
+const MAY_PASS: readonly (HealthReport['status'] | undefined)[] = [
+    'unknown',
+    'failed',
+    'notSaved',
+    'locked',
+    'rateLimited',
+];
 
 /** A failed write is told first, then a failure whose cause is known. */
 function reportOf(errors: readonly unknown[]): Pick<HealthReport, 'status' | 'saveError'> {
@@ -99,8 +110,10 @@ export function createHealthStore({ reader, journal, now }: HealthParts): Health
             refresh: () =>
                 (nextRead ??= reads.runExclusive(async () => {
                     nextRead = undefined;
+                    const today = dateOf(now());
                     const report = await read().catch((error: unknown) => reportOf([error]));
-                    set({ saveError: undefined, ...report, reading: false, progress: undefined });
+                    const readOn = MAY_PASS.includes(report.status) ? undefined : today;
+                    set({ saveError: undefined, ...report, readOn, reading: false, progress: undefined });
                 })),
             openSettings: () => reader.openSettings(),
         };

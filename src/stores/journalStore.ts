@@ -1,14 +1,15 @@
 /** One player's data on this phone, opened with only what today needs. */
 import type { KeyValueStore } from '../models/storage';
 import type { LocalDate } from '../models/time';
+import { firstRescoredDay } from '../rules/assessment';
 import { BODY, DAYS, OLD_MARKS, PROFILE, READINESS, SESSIONS, STAFF_DONE } from '../services/storage/formats';
 import { createVault } from '../services/storage/vaultService';
 import { shiftDate } from '../utils/dates';
 import { createMonthlyStore } from './monthlyStore';
 import { createShelf } from './shelfStore';
 
-/** A week of scores, each against the 28 days before it. */
-const DAYS_NEEDED = 7 + 28;
+/** A score is set beside the day before's, and each is measured against the 28 days before it. */
+const DAYS_NEEDED = 1 + 28;
 
 export type Journal = Awaited<ReturnType<typeof openJournal>>;
 
@@ -32,8 +33,8 @@ export async function openJournal(storage: KeyValueStore, userId: string, today:
         }
     }
 
-    /** Reads what the scores of the week ending on `date` need. */
-    async function loadFor(date: LocalDate): Promise<void> {
+    /** Reads what the scores from `date` on need. */
+    async function loadFrom(date: LocalDate): Promise<void> {
         const since = shiftDate(date, -DAYS_NEEDED);
         await Promise.all([
             profile.getState().load(),
@@ -41,9 +42,10 @@ export async function openJournal(storage: KeyValueStore, userId: string, today:
             shelf.open(STAFF_DONE).getState().load(),
             days.getState().loadSince(since),
             loadSessionsSince(since),
-            readiness.getState().loadSince(shiftDate(date, -7)),
+            readiness.getState().loadSince(shiftDate(date, -1)),
         ]);
     }
+    const loadFor = (day: LocalDate) => loadFrom(firstRescoredDay(day));
 
     /** False while something that scores are made from could not be read. */
     function isWhole(): boolean {
@@ -52,5 +54,5 @@ export async function openJournal(storage: KeyValueStore, userId: string, today:
     }
 
     await loadFor(today);
-    return { shelf, profile, body, days, sessions, readiness, oldMarks, loadFor, loadSessionsSince, isWhole };
+    return { shelf, profile, body, days, sessions, readiness, oldMarks, loadFor, loadFrom, loadSessionsSince, isWhole };
 }

@@ -28,6 +28,9 @@ export function daysBetween(earlier: LocalDate, later: LocalDate): number {
     return (Date.parse(later) - Date.parse(earlier)) / DAY_MS;
 }
 
+export const earliest = (a: LocalDate, b: LocalDate) => (a < b ? a : b);
+export const latest = (a: LocalDate, b: LocalDate) => (a > b ? a : b);
+
 /** The `count` days that end on `last`, oldest first. */
 export function datesEnding(last: LocalDate, count: number): LocalDate[] {
     return Array.from({ length: count }, (_, index) => shiftDate(last, index + 1 - count));

@@ -67,7 +67,7 @@ test('archiving day by day loses no mark, and changes no flag, norm or recent da
             let archived = 0;
             for (const { feel, wait, better } of taps) {
                 const today = ago((daysAgo -= wait));
-                const { kept, retired } = retireOldMarks(tidy, today);
+                const { kept, retired } = retireOldMarks(tidy, ago(daysAgo + 6));
                 const tapped = mark('neck', feel, daysAgo);
                 const tap = (body) => ({
                     ...body,

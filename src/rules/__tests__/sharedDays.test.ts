@@ -4,10 +4,15 @@ import { clubRoutes } from '../../../contract/club';
 import { REGION_IDS } from '../../../contract/regions';
 import { FEELS } from '../../../contract/vocabulary';
 import { datesEnding } from '../../utils/dates';
-import { sharedDaysOf } from '../sharedDays';
+import { firstDayDue, sharedDaysOf } from '../sharedDays';
 
 const TODAY = '2026-11-10';
-const history = ({ days = [], sessions = [], marks = [] }) => ({ days, sessions, body: { marks, past: {} } });
+const history = ({ days = [], sessions = [], marks = [], scores = [] }) => ({
+    days,
+    sessions,
+    scores,
+    body: { marks, past: {} },
+});
 
 test('a day holds the score, points, marks, flags and the load of its 7 days, and nothing else', () => {
     const days = datesEnding(TODAY, 5).map((date) => ({ date, sleepMinutes: date === TODAY ? 400 : 480 }));
@@ -34,6 +39,22 @@ test('an earlier day keeps the flags that it had then', () => {
     expect(days.map(({ flags }) => flags)).toEqual([[], [{ region: 'leftCalf', kind: 'slowRecovery' }], []]);
 });
 
+test('a stored score stands once its day is more than a week old', () => {
+    const days = datesEnding(TODAY, 9).map((date) => ({ date, sleepMinutes: 480 }));
+    const scores = ['2026-11-03', '2026-11-04'].map((date) => ({ date, score: 61, factors: [] }));
+    const shared = sharedDaysOf(history({ days, scores }), '2026-11-02', TODAY);
+    expect(shared.slice(0, 3).map(({ score }) => score)).toEqual([50, 61, 50]);
+});
+
+test.each([
+    [undefined, '2026-11-04'],
+    [TODAY, '2026-11-04'],
+    ['2026-10-01', '2026-10-01'],
+    ['2025-10-01', '2026-08-12'],
+])('owing days from %s starts the upload at %s', (dueFrom, first) => {
+    expect(firstDayDue({ since: '2025-01-01', dueFrom }, TODAY)).toBe(first);
+});
+
 test('any marks give days that the contract accepts, with no note and none before consent', () => {
     const date = fc.constantFrom(...datesEnding(TODAY, 12));
     const mark = fc.record({
@@ -43,9 +64,9 @@ test('any marks give days that the contract accepts, with no note and none befor
         feel: fc.constantFrom(...FEELS),
         note: fc.constant('Private'),
     });
-    const holds = fc.property(fc.array(mark, { maxLength: 40 }), date, (marks, since) => {
-        const days = sharedDaysOf(history({ marks }), since, TODAY);
-        expect(clubRoutes.shareDays.body.safeParse({ days }).error).toBeUndefined();
+    const holds = fc.property(fc.array(mark, { maxLength: 40 }), date, date, (marks, since, dueFrom) => {
+        const days = sharedDaysOf(history({ marks }), firstDayDue({ since, dueFrom }, TODAY), TODAY);
+        for (const day of days) expect(clubRoutes.shareDays.body.safeParse({ days: [day] }).error).toBeUndefined();
         expect(JSON.stringify(days)).not.toContain('Private');
         expect(days.filter((day) => day.date < since)).toEqual([]);
     });

@@ -95,7 +95,8 @@ export function createClubStore(api: PlayerApi, { shelf, profile }: Journal) {
                     await change(() => ({ link, withdrawal: 'sharing' }));
                     throw linkChanged();
                 }
-                const consent = { since: dateOf(Date.now()), sent: [] };
+                const today = dateOf(Date.now());
+                const consent = { since: today, dueFrom: today, sent: [] };
                 await change(({ withdrawal, ...rest }) => {
                     const takenBack = wasOff ? withdrawal === 'link' : withdrawal !== undefined;
                     return takenBack ? { ...rest, link, withdrawal } : { ...rest, link, consent };

@@ -2,10 +2,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { createFakeApi } from '../../../../dev/standIns/fakeApi';
+import { createHealthStandIn } from '../../../../dev/standIns/healthStandIn';
 import { createMemoryStorage } from '../../../../dev/standIns/memoryStorage';
 import { sharingOf } from '../../../rules/membership';
 import { dateOf } from '../../../utils/dates';
+import { createHealthStore } from '../../healthStore';
 import { openJournal } from '../../journalStore';
+import { archiveOldMarks } from '../../markActions';
 import { createClubStore } from '../clubStore';
 import { startClubSync } from '../clubSync';
 import { createOutboxStore } from '../outboxStore';
@@ -27,13 +30,18 @@ export async function openPhone(server = serverWithClubs(), storage = createMemo
     const journal = await openJournal(storage, 'player', dateOf(Date.now()));
     const club = createClubStore(api, journal);
     const outbox = createOutboxStore(api, journal.shelf, club);
-    const sync = startClubSync({ api, journal, club, outbox }, () => undefined);
+    const scene = {};
+    const health = createHealthStore({ reader: createHealthStandIn(async () => scene), journal, now: Date.now });
+    const sync = startClubSync({ api, journal, health, club, outbox }, () => undefined);
     const membership = () => club.membership.getState().value;
 
     const phone = {
         server,
         state: server.state,
         storage,
+        scene,
+        journal,
+        health,
         club,
         outbox,
         shareClub: () => journal.profile.getState().value.shareClub,
@@ -42,7 +50,13 @@ export async function openPhone(server = serverWithClubs(), storage = createMemo
         received: () => server.state.messages.map(({ body }) => body),
         /** The calls since it was last asked, apart from those that only read the link. */
         writes: () => server.state.calls.splice(0).flatMap(({ name }) => (name === 'club' ? [] : name)),
-        foreground: () => Promise.allSettled([club.check(), sync.send()]).then(() => pass()),
+        /** In the worst order for the club: marks are archived first, and health data arrives last. */
+        async foreground() {
+            await archiveOldMarks(journal, dateOf(Date.now()));
+            await Promise.allSettled([club.check(), sync.send()]);
+            await health.getState().refresh();
+            await pass();
+        },
         async join(code) {
             await club.share(await club.link(code), 'Number 9');
             await pass();
