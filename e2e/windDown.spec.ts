@@ -24,6 +24,14 @@ test('Home asks once for the wake time, and the one reminder follows it past mid
     await phone.expectReminders();
 });
 
+test('"No reminder" keeps the wake time that was typed', async ({ phone }) => {
+    await phone.startEmpty();
+    await phone.field('Wake time').fill('6:30');
+    await phone.tap('No reminder');
+    await expect(phone.text('Wind down around 22:00')).toBeVisible();
+    await phone.expectReminders();
+});
+
 test('with notifications refused the reminder shows as off, and leads to the system settings', async ({ phone }) => {
     await phone.setStandIn('reminders', { answer: 'refused' });
     await phone.startEmpty();

@@ -22,7 +22,6 @@ function Question() {
     const routes = useRoutes();
     const toast = useToast();
     const suggested = clockEntry(useWindDown().wakeTime);
-    const decline = useAction(() => change({ reminderOn: false }));
 
     const form = useCheckedForm(wakeTimeForm, { wakeTime: suggested }, async ({ wakeTime }) => {
         await reminder.getState().turnOn(wakeTime);
@@ -40,6 +39,11 @@ function Question() {
     useEffect(() => {
         if (!isDirty) reset({ wakeTime: suggested });
     }, [isDirty, reset, suggested]);
+
+    // A time that was typed still sets the wind-down time in the Recovery room.
+    const decline = useAction(() =>
+        change({ reminderOn: false, ...(isDirty && wakeTimeForm.safeParse(form.getValues()).data) }),
+    );
 
     return (
         <Card label="Wind-down reminder" tone="recovery">
