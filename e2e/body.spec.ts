@@ -122,3 +122,40 @@ test('a note is never lost without a question, and one that is too long is refus
     await phone.tap('Left groin · Stiff, with a note');
     await expect(phone.field('Note (optional)')).toHaveValue('Tight on turns');
 });
+
+test('a note follows "It hurts" into the pain, which its region and Medical then open', async ({ phone }) => {
+    await phone.startEmpty();
+    await phone.openBodyMap();
+    await phone.tap('List');
+    await phone.tap('Left knee');
+    await phone.field('Note (optional)').fill('Twisted it');
+    await phone.tap('It hurts');
+    await phone.tap('Go back');
+    await phone.tap('Keep editing');
+    await phone.tap(/^Sharp/);
+    await phone.choose('9');
+    await phone.tap('Done');
+
+    await phone.tap(/^Left knee,/);
+    await expect(phone.field('Note (optional)')).toHaveValue('Twisted it');
+    await phone.tap('Loose, stiff or sore too?');
+    await phone.choose('Stiff');
+    await phone.tap('Go back');
+    await phone.tap(/Your left knee hurts, and is worth showing a physio/);
+    await phone.tap('Update it on the body map');
+    await phone.tap('Better now');
+    await expect(phone.text('Left knee is better')).toBeVisible();
+});
+
+test('a head that is only marked sore gets the urgent signs too', async ({ phone }) => {
+    await phone.startEmpty();
+    await phone.openBodyMap();
+    await phone.tap('List');
+    await phone.tap('Head');
+    await expect(phone.text('suspected concussion')).toBeVisible();
+    await phone.choose('Sore');
+    await phone.tap('Go back');
+    await phone.tab('Staff');
+    await phone.tap(/^Medical/);
+    await expect(phone.text('suspected concussion')).toBeVisible();
+});

@@ -70,11 +70,10 @@ test('pain cannot be ticked off, and makes today rest until it is better', async
     await phone.tap('Go back');
 
     await openRoom(phone, 'Medical');
-    await expect(phone.text('worth showing a physio')).toBeVisible();
-    await expect(phone.text('a default of 3 days')).toBeVisible();
+    await expect(phone.text('hurts, and is worth showing a physio')).toBeVisible();
+    await expect(phone.text('Set against 3 days')).toBeVisible();
     await expect(page.getByRole('checkbox')).toHaveCount(0);
     await phone.tap('Update it on the body map');
-    await phone.tap(/^Right knee · Pain 8/);
     await phone.tap('Better now');
     await phone.tap('Go back');
     await expect(phone.text('Today is covered')).toBeVisible();

@@ -7,6 +7,7 @@ const LEG: BodyPart[] = [...CLOT_PARTS, 'groin', 'glute', 'knee', 'shin', 'ankle
 const LEADING_PARTS: BodyPart[] = ['head', 'neck', 'chest', 'abdomen'];
 
 export const PAIN_ADVICE = 'This is not medical advice, see a professional.';
+export const PHYSIO_ADVICE = 'This is worth showing a physio';
 
 const CLOT_SIGN = 'One leg swollen, warm or red';
 
@@ -16,7 +17,7 @@ const SIGNS: { parts?: BodyPart[]; signs: string[] }[] = [
         parts: ['head', 'neck'],
         signs: [
             'After a knock: vomiting, confusion, drowsiness, a worsening headache, weak or tingling limbs',
-            'Any suspected concussion means stopping until assessed',
+            'Any suspected concussion. Stop until you are assessed',
         ],
     },
     { parts: ['lowerBack'], signs: ['New bladder or bowel changes, numbness between the legs, weakening legs'] },

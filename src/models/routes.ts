@@ -25,9 +25,10 @@ export type RootRoutes = {
     Tabs: NavigatorScreenParams<TabRoutes> | undefined;
     Health: undefined;
     ChangePassword: undefined;
-    /** Opens on the side that shows `region`. */
-    BodyMap: { region?: RegionId } | undefined;
-    Pain: { region: RegionId } | undefined;
+    /** Opens on the side that shows `region`, and with its sheet up if it is `picked`. */
+    BodyMap: { region?: RegionId; picked?: boolean } | undefined;
+    /** `note` is one that was typed on the way here, or empty if the pain's own was cleared. */
+    Pain: { region: RegionId; note?: string } | undefined;
     LogNight: { date: LocalDate };
     Session: { session: Session } | undefined;
 

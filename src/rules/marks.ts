@@ -40,10 +40,12 @@ export function openMarks(marks: readonly BodyMark[], today: LocalDate): BodyMar
     return live.filter((mark) => latest.get(spotOf(mark)) === mark).reverse();
 }
 
-/** Of the `open` marks, those from an earlier day. Soreness waits while the same region is in pain. */
+/** Of the `open` marks, those from an earlier day, worst pain first. Soreness waits while the same region is in pain. */
 export function marksToAskAbout(open: readonly BodyMark[], today: LocalDate): BodyMark[] {
     const hurting = open.filter(({ feel }) => feel === 'pain').map(({ region }) => region);
-    return open.filter((mark) => !isFromToday(mark, today) && (mark.feel === 'pain' || !hurting.includes(mark.region)));
+    return open
+        .filter((mark) => !isFromToday(mark, today) && (mark.feel === 'pain' || !hurting.includes(mark.region)))
+        .sort((a, b) => (b.severity ?? 0) - (a.severity ?? 0));
 }
 
 /** The marks that were open when an earlier day ended. */

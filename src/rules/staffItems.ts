@@ -49,7 +49,10 @@ function needsOf(spot: WatchedSpot, date: LocalDate): Need[] {
     const { region, inPain, flagged, daysSore, showPhysio } = spot;
     const { name } = REGIONS[region];
     const needs: Need[] = [];
-    if (inPain) needs.push({ kind: 'pain', region, text: `Pain in your ${name} is still open`, step: STEPS.pain });
+    if (inPain) {
+        const text = `Your ${name} hurts${showPhysio && !flagged ? ', and is worth showing a physio' : ''}`;
+        needs.push({ kind: 'pain', region, text, step: STEPS.pain });
+    }
     if (flagged) {
         const state = showPhysio ? 'worth showing a physio' : 'slow to recover';
         const text = `Your ${name} is ${state}: ${countOf(daysSore, 'day')} sore`;

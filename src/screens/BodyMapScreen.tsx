@@ -1,6 +1,6 @@
 /** The body, front and back. Each part reads the marks by itself, so that a tap redraws only what it changes. */
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import MarkRow from '../components/body/MarkRow';
 import ScorePill from '../components/readiness/ScorePill';
@@ -32,8 +32,12 @@ function Marks({ onPick }: { onPick(mark: BodyMark): void }) {
 const ShieldOnArrival = () => useIsFocused() && <Shield />;
 
 export default function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMap'>) {
-    const [view, setView] = useState(viewOf(route.params?.region ?? 'head'));
+    const { region, picked } = route.params ?? {};
+    const [view, setView] = useState(viewOf(region ?? 'head'));
     const spots = useRef<SpotOpener>(null);
+    useEffect(() => {
+        if (region && picked) spots.current?.open(region);
+    }, [region, picked]);
 
     return (
         <>
@@ -44,7 +48,7 @@ export default function BodyMapScreen({ navigation, route }: ScreenProps<'BodyMa
                 top={<Pills tabs label="View" options={VIEWS} value={view} onChange={setView} />}
                 footer={
                     <>
-                        <Marks onPick={({ region, feel }) => spots.current?.open(region, feel === 'pain')} />
+                        <Marks onPick={(mark) => spots.current?.open(mark.region, mark.feel === 'pain')} />
                         <Button label="Hurts" onPress={() => navigation.navigate('Pain')} />
                     </>
                 }

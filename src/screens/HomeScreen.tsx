@@ -30,8 +30,8 @@ export default function HomeScreen() {
             <EachGuarded>
                 <StorageNotices />
                 <ScoreSection />
-                <HealthNotices />
                 <StillOpenCards />
+                <HealthNotices />
                 <Disagreement />
                 <BodySection />
                 <StaffSummary />

@@ -1,10 +1,14 @@
 /** The Medical room: each sore or painful spot against the player's own recovery norm. */
+import { Fragment } from 'react';
+
+import UrgentSigns from '../components/body/UrgentSigns';
 import SpotCard from '../components/staff/SpotCard';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import EmptyState from '../components/ui/EmptyState';
 import Section from '../components/ui/Section';
 import { ROLES } from '../data/roles';
+import { urgentSigns } from '../data/urgentSigns';
 import { useWatchedSpots } from '../hooks/useStaffItems';
 import type { ScreenProps } from '../models/routes';
 import Room from './staff/Room';
@@ -32,7 +36,10 @@ export default function MedicalScreen({ navigation }: ScreenProps<'Medical'>) {
             ) : (
                 <Section title="Watched spots">
                     {spots.map((spot) => (
-                        <SpotCard key={spot.region} spot={spot} />
+                        <Fragment key={spot.region}>
+                            <SpotCard spot={spot} />
+                            {!spot.inPain && urgentSigns(spot.region).leads && <UrgentSigns region={spot.region} />}
+                        </Fragment>
                     ))}
                 </Section>
             )}

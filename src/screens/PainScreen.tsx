@@ -12,6 +12,7 @@ import type { ScreenProps } from '../models/routes';
 import DetailStep from './pain/DetailStep';
 import PainResult, { type SavedPain } from './pain/PainResult';
 import RegionStep from './pain/RegionStep';
+import DiscardGuard from './parts/DiscardGuard';
 
 export default function PainScreen({ navigation, route }: ScreenProps<'Pain'>) {
     const { marks, readiness } = useAssessment();
@@ -26,7 +27,8 @@ export default function PainScreen({ navigation, route }: ScreenProps<'Pain'>) {
 
     const save = useAction(async (severity: number) => {
         if (!region) return;
-        const note = marks.find((mark) => mark.region === region && mark.feel === 'pain')?.note;
+        const earlier = marks.find((mark) => mark.region === region && mark.feel === 'pain');
+        const note = (route.params?.note ?? earlier?.note) || undefined;
         setSaved({
             ...(await actions.mark({ region, feel: 'pain', painType, severity, note })),
             scoreBefore: readiness?.score,
@@ -42,6 +44,7 @@ export default function PainScreen({ navigation, route }: ScreenProps<'Pain'>) {
             ) : (
                 <RegionStep onPick={setRegion} />
             )}
+            <DiscardGuard unsaved={Boolean(route.params?.note) && !hasEarlierStep} />
         </Screen>
     );
 }

@@ -1,4 +1,4 @@
-/** When to get urgent help for pain in one region. */
+/** When to get urgent help for one region. */
 import { StyleSheet, View } from 'react-native';
 
 import type { RegionId } from '../../../contract/regions';

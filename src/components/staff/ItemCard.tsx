@@ -7,7 +7,7 @@ import Problem from '../ui/Problem';
 import Text from '../ui/Text';
 
 const LABELS: Record<StaffItem['kind'], string> = {
-    pain: 'Open pain',
+    pain: 'Pain',
     slow: 'Slow recovery',
     upkeep: 'Today’s upkeep',
     load: 'Jump in load',

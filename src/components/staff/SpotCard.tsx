@@ -9,18 +9,17 @@ import Line from '../ui/Line';
 function normText({ days, learned }: WatchedSpot['norm']): string {
     return learned
         ? `Your usual here is ${countOf(days, 'day')}`
-        : `Set against a default of ${countOf(days, 'day')}, until this spot has got better twice`;
+        : `Set against ${countOf(days, 'day')} until your usual here is known`;
 }
 
 export default function SpotCard({ spot }: { spot: WatchedSpot }) {
     const { region, daysSore, daysOpen, norm, flagged, inPain, showPhysio } = spot;
-    const length = `${countOf(inPain ? daysOpen : daysSore, 'day')} sore`;
     return (
         <Card label={regionTitle(region)} tone="medical">
             <Line
                 icon="calendar-clock"
                 tone={inPain ? 'pain' : 'medical'}
-                title={inPain ? `${length}, with pain open` : length}
+                title={inPain ? `${countOf(daysOpen, 'day')} sore or hurting` : `${countOf(daysSore, 'day')} sore`}
                 detail={normText(norm)}
             />
             {flagged && <Line icon="flag-variant" tone="amber" title="Flagged as slow to recover" />}

@@ -98,11 +98,11 @@ describe('the body', () => {
     });
 });
 
-test('soreness that became pain is asked about once, as pain', () => {
+test('soreness that became pain is asked about once, as pain and first', () => {
     const sore = [mark('leftHamstring', 'sore', 2), mark('neck', 'sore', 1)];
-    const pain = (daysAgo) => mark('leftHamstring', 'pain', daysAgo);
+    const pain = (daysAgo) => mark('leftHamstring', 'pain', daysAgo, { severity: 1 });
     const asked = (...open) => marksToAskAbout(open, TODAY).map(({ region, feel }) => `${region} ${feel}`);
-    expect(asked(pain(1), ...sore)).toEqual(['leftHamstring pain', 'neck sore']);
+    expect(asked(...sore, pain(1))).toEqual(['leftHamstring pain', 'neck sore']);
     expect(asked(pain(0), ...sore)).toEqual(['neck sore']);
     expect(asked(...sore)).toEqual(['leftHamstring sore', 'neck sore']);
 });

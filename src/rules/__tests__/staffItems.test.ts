@@ -33,14 +33,14 @@ test('pain comes first, gets no upkeep and cannot be done', () => {
     const spots = [spot('leftCalf'), spot('rightKnee', { inPain: true })];
     const items = itemsFor(...spots);
     expect(kindsOf(items)).toEqual(['medical pain', 'medical slow', 'medical upkeep', 'medical slow']);
-    expect(openSummary(items, 'medical')).toBe('Pain in your right knee is still open. And 3 more.');
+    expect(openSummary(items, 'medical')).toBe('Your right knee hurts. And 3 more.');
 
     const ticked = staffItemsOf(
         GOOD_DAY,
         spots,
         items.map(({ id }) => id),
     );
-    expect(openSummary(ticked, 'medical')).toBe('Pain in your right knee is still open.');
+    expect(openSummary(ticked, 'medical')).toBe('Your right knee hurts.');
     expect(openSummary(ticked, 'recovery')).toBeUndefined();
 });
 
@@ -59,6 +59,7 @@ test('the next step for a slow spot becomes a physio once it is worth showing on
 test.each([
     [{ daysSore: 7 }, 'Your left quad is worth showing a physio: 7 days sore.'],
     [{ daysSore: 1, flagged: false }, 'Your left quad is sore again, and worth showing a physio.'],
+    [{ flagged: false, inPain: true }, 'Your left quad hurts, and is worth showing a physio.'],
 ])('a spot that is worth showing a physio never leaves the day covered: %j', (more, summary) => {
     expect(openSummary(itemsFor(spot('leftQuad', { showPhysio: true, ...more })), 'medical')).toContain(summary);
 });

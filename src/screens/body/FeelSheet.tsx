@@ -2,9 +2,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { RegionId } from '../../../contract/regions';
+import UrgentSigns from '../../components/body/UrgentSigns';
 import Button from '../../components/ui/Button';
 import Text from '../../components/ui/Text';
 import Tile from '../../components/ui/Tile';
+import { urgentSigns } from '../../data/urgentSigns';
 import { useToday } from '../../hooks/useClock';
 import { useMarkActions } from '../../hooks/useMarks';
 import type { BodyMark } from '../../models/body';
@@ -18,11 +20,13 @@ interface Props {
     mark: BodyMark | undefined;
     pain: BodyMark | undefined;
     recovering: boolean;
+    /** Starts the pain flow, with any note that was just typed. */
+    onHurts(note?: string): Promise<void>;
     onPain(): void;
     onClose(): void;
 }
 
-export default function FeelSheet({ region, mark, pain, recovering, onPain, onClose }: Props) {
+export default function FeelSheet({ region, mark, pain, recovering, onHurts, onPain, onClose }: Props) {
     const today = useToday();
     const actions = useMarkActions();
     const question = `${recovering ? 'Still recovering from a hard session. ' : ''}How does it feel?`;
@@ -49,14 +53,26 @@ export default function FeelSheet({ region, mark, pain, recovering, onPain, onCl
                     </View>
                 </>
             )}
-            below={({ disabled, leave }) => (
-                <Button
-                    kind="text"
-                    tone={pain ? 'pain' : 'accent'}
-                    label={pain ? `Pain here too: ${feelText(pain)}` : 'It hurts'}
-                    disabled={disabled}
-                    onPress={() => leave(onPain)}
-                />
+            below={({ disabled, finish, leave }) => (
+                <>
+                    {pain ? (
+                        <Button
+                            kind="text"
+                            tone="pain"
+                            label={`Pain here too: ${feelText(pain)}`}
+                            disabled={disabled}
+                            onPress={() => leave(onPain)}
+                        />
+                    ) : (
+                        <Button
+                            kind="text"
+                            label="It hurts"
+                            disabled={disabled}
+                            onPress={() => finish((note) => onHurts(note === mark?.note ? undefined : note))}
+                        />
+                    )}
+                    {urgentSigns(region).leads && <UrgentSigns region={region} />}
+                </>
             )}
         />
     );

@@ -13,18 +13,20 @@ import { markedWhen } from './markWords';
 
 interface Props {
     mark: BodyMark;
-    onChange(): void;
+    /** Goes through the pain flow again, with the note if it was just edited. */
+    onChange(note?: string): Promise<void>;
+    onFeel(): void;
     onClose(): void;
 }
 
-export default function PainSheet({ mark, onChange, onClose }: Props) {
+export default function PainSheet({ mark, onChange, onFeel, onClose }: Props) {
     const today = useToday();
     return (
         <MarkSheet
             region={mark.region}
             mark={mark}
             onClose={onClose}
-            above={({ disabled, leave }) => (
+            above={({ disabled, finish }) => (
                 <Ends>
                     <Text variant="control" tone="pain">
                         {markedWhen(mark, today)}
@@ -34,12 +36,18 @@ export default function PainSheet({ mark, onChange, onClose }: Props) {
                         label="Change"
                         spoken="Change the type or severity"
                         disabled={disabled}
-                        onPress={() => leave(onChange)}
+                        onPress={() => finish((note) => onChange(note === mark.note ? undefined : (note ?? '')))}
                     />
                 </Ends>
             )}
-            below={() => (
+            below={({ disabled, leave }) => (
                 <>
+                    <Button
+                        kind="text"
+                        label="Loose, stiff or sore too?"
+                        disabled={disabled}
+                        onPress={() => leave(onFeel)}
+                    />
                     <UrgentSigns region={mark.region} />
                     {isWorthAPhysio(mark) && <PhysioLine />}
                     <Text variant="detail" centred>

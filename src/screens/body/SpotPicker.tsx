@@ -17,6 +17,7 @@ import { capitalise } from '../../utils/words';
 import SpotSheet, { type Spot } from './SpotSheet';
 
 export interface SpotOpener {
+    /** A region that is in pain opens on its pain, unless told otherwise. */
     open(region: RegionId, startOnPain?: boolean): void;
 }
 
@@ -55,7 +56,7 @@ export default function SpotPicker({ ref, view }: Props) {
     const close = useCallback(() => setSpot(undefined), []);
 
     const open = useCallback(
-        (region: RegionId, startOnPain = false) => {
+        (region: RegionId, startOnPain = true) => {
             const own = marks.filter((mark) => mark.region === region);
             setSpot({
                 region,

@@ -21,11 +21,10 @@ export default memo(function SpotSheet({ spot, onClose }: { spot: Spot; onClose(
     const routes = useRoutes();
     const [onPain, setOnPain] = useState(startOnPain);
 
-    function logPain() {
-        onClose();
-        routes.navigate('Pain', { region: spot.region });
-    }
+    const logPain = async (note?: string) => routes.navigate('Pain', { region: spot.region, note });
 
-    if (onPain && spot.pain) return <PainSheet mark={spot.pain} onChange={logPain} onClose={onClose} />;
-    return <FeelSheet {...feel} onPain={spot.pain ? () => setOnPain(true) : logPain} onClose={onClose} />;
+    if (onPain && spot.pain) {
+        return <PainSheet mark={spot.pain} onChange={logPain} onFeel={() => setOnPain(false)} onClose={onClose} />;
+    }
+    return <FeelSheet {...feel} onHurts={logPain} onPain={() => setOnPain(true)} onClose={onClose} />;
 });

@@ -9,6 +9,7 @@ import { regionTitle } from '../../data/regions';
 import { useAction } from '../../hooks/useAction';
 import { useToday } from '../../hooks/useClock';
 import { useMarkActions, useOpenMarks } from '../../hooks/useMarks';
+import { useToast } from '../../hooks/useToast';
 import type { BodyMark } from '../../models/body';
 import { marksToAskAbout } from '../../rules/marks';
 import { markedWhen } from '../body/markWords';
@@ -17,7 +18,13 @@ function Question({ mark }: { mark: BodyMark }) {
     const today = useToday();
     const actions = useMarkActions();
     const settled = useSettled();
-    const answer = useAction((still: boolean) => (still ? actions.mark(mark) : actions.resolve(mark)));
+    const toast = useToast();
+
+    async function markAgain() {
+        const { undo } = await actions.mark(mark);
+        if (mark.severity) toast({ text: `Still ${mark.severity} of 10. Change it on the body map`, undo });
+    }
+    const answer = useAction((still: boolean) => (still ? markAgain() : actions.resolve(mark)));
     const still = mark.feel === 'pain' ? 'Still hurting' : 'Still sore';
     const { name } = REGIONS[mark.region];
 

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BodyFigure from '../../components/body/BodyFigure';
-import PhysioLine from '../../components/body/PhysioLine';
 import UrgentSigns from '../../components/body/UrgentSigns';
 import Button from '../../components/ui/Button';
 import Card from '../../components/ui/Card';
@@ -12,7 +11,7 @@ import Text from '../../components/ui/Text';
 import { useSettled } from '../../components/ui/useSettled';
 import { DRAWINGS } from '../../data/figures';
 import { regionTitle, viewOf } from '../../data/regions';
-import { PAIN_ADVICE, urgentSigns } from '../../data/urgentSigns';
+import { PAIN_ADVICE, PHYSIO_ADVICE, urgentSigns } from '../../data/urgentSigns';
 import { useAction } from '../../hooks/useAction';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useBodyState, useMarkActions } from '../../hooks/useMarks';
@@ -58,9 +57,16 @@ export default function PainResult({ mark, scoreBefore, score, undo }: SavedPain
             finished={undone}
             action={<Button kind="text" icon="undo" label="Undo" onPress={takeBack.run} />}
             footnote={
-                <Text variant="control" centred>
-                    {PAIN_ADVICE}
-                </Text>
+                <View>
+                    {isWorthAPhysio(mark) && (
+                        <Text variant="strong" tone="medical" centred>
+                            {PHYSIO_ADVICE}.
+                        </Text>
+                    )}
+                    <Text variant="control" centred>
+                        {PAIN_ADVICE}
+                    </Text>
+                </View>
             }
         >
             {leads && <UrgentSigns region={mark.region} />}
@@ -81,7 +87,6 @@ export default function PainResult({ mark, scoreBefore, score, undo }: SavedPain
                 </View>
             </Card>
             {!leads && <UrgentSigns region={mark.region} />}
-            {isWorthAPhysio(mark) && <PhysioLine />}
             <View style={disabled && styles.untouchable}>
                 <NoteField control={form.control} />
             </View>

@@ -26,7 +26,7 @@ export default function RoomItem({ item, onDone }: Props) {
                     <Button
                         kind="tonal"
                         label="Update it on the body map"
-                        onPress={() => routes.navigate('BodyMap', { region: item.region })}
+                        onPress={() => routes.navigate('BodyMap', { region: item.region, picked: true })}
                     />
                 </ItemCard>
                 {item.region && <UrgentSigns region={item.region} />}
