@@ -44,7 +44,7 @@ export const teamRoutes = {
     matches: { method: 'GET', url: '/team/matches', reply: z.array(match) },
     /** Newest first. */
     notes: { method: 'GET', url: '/team/notes', reply: z.array(clubNote) },
-    /** Future slots that are open or the player's own, soonest first. */
+    /** Open slots yet to start, and the player's own until they end, soonest first. */
     slots: { method: 'GET', url: '/team/slots', reply: z.array(slot) },
     bookSlot: { method: 'POST', url: '/team/slots/:id/book', params: idParams, reply: slot },
     cancelSlot: { method: 'DELETE', url: '/team/slots/:id/book', params: idParams },

@@ -103,3 +103,22 @@ test('a new day opens on its score and body, above any question about a workout'
     await expect(phone.button(/Open the body map/)).toBeInViewport({ ratio: 1 });
     await expect(phone.text('How hard was it?')).toBeVisible();
 });
+
+test('just after midnight, "last night" can mean yesterday’s, and a night typed over the device’s says so', async ({
+    phone,
+    page,
+}) => {
+    const end = Date.parse('2027-01-07T07:00:00Z');
+    await page.clock.install({ time: '2027-01-08T00:20:00Z' });
+    await phone.setStandIn('health', { sleep: [{ source: 'watch', stage: 'asleep', start: end - 8 * 3600_000, end }] });
+    await phone.signUp('seasoned');
+    await phone.tap('Log last night');
+    await phone.tap(/^Not been to bed yet/);
+    await expect(phone.text('ended on Thursday 7 Jan')).toBeVisible();
+    await phone.field('Hours').fill('5');
+    await phone.tap('Save');
+
+    await expect(phone.text('Log data to get a score')).toBeVisible();
+    await phone.tap('Yesterday: score 50');
+    await expect(phone.text('5 h, typed over your device’s 8 h')).toBeVisible();
+});

@@ -8,7 +8,7 @@ test('the factor sheet adds up, and opens a factor’s chart and an earlier day'
     const sheet = page.getByRole('dialog', { name: 'Why 75?' });
     await expect(sheet.getByTestId('points')).toHaveText(['+13', '+8', '+5', '+4', '−5']);
     await expect(sheet).toContainText('78 ms · usual 62');
-    await expect(sheet).toContainText(/Up \d+ on yesterday: .*stiffness\s−5/);
+    await expect(sheet).toContainText(/Up \d+ on yesterday\. .*Lost 5\son stiffness/);
 
     await phone.tap(/^Sleep/);
     await expect(page.getByRole('img', { name: /^Chart of 28 days/ })).toBeVisible();
@@ -81,6 +81,18 @@ test('a player with no wearable logs, corrects and deletes nights', async ({ pho
     await expect(phone.text('Log data to get a score')).toBeVisible();
     await phone.tap('Undo');
     await phone.expectScore(33);
+});
+
+test('the banner leads to logging by hand, and a new entry ends the Undo of a deleted one', async ({ phone }) => {
+    await phone.startEmpty();
+    await phone.tap(/^No health data found/);
+    await phone.logNight('6');
+    await phone.tap('Why this score?');
+    await phone.tap('Edit last night');
+    await phone.tap('Delete my entry');
+    await phone.logNight('9');
+    await expect(phone.text('Saved 9 h of sleep')).toBeVisible();
+    await expect(phone.button('Undo')).toBeHidden();
 });
 
 test('with no network the app opens, marks and keeps the mark through a reload', async ({ phone, page }) => {

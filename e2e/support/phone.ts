@@ -86,7 +86,7 @@ export class Phone {
     }
 
     async logNight(hours: string) {
-        await this.tap('Log last night');
+        await this.tap(/^Log last night/);
         await this.field('Hours').fill(hours);
         await this.tap('Save');
     }

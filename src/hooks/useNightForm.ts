@@ -8,6 +8,7 @@ import type { LocalDate } from '../models/time';
 import { nightForm } from '../rules/forms';
 import { withTyped } from '../rules/signals';
 import { saveTypedNight } from '../stores/logActions';
+import { durationOf } from '../utils/words';
 import { useCheckedForm } from './useCheckedForm';
 import { usePlayer } from './usePlayer';
 import { useToast } from './useToast';
@@ -21,7 +22,7 @@ export function useNightForm(date: LocalDate) {
     const { sleepMinutes = 0, restingHr, hrvMs } = withTyped(stored ?? { date });
     const text = (value: number | undefined) => (value ? String(value) : '');
 
-    function save(readings: NightReadings) {
+    async function save(readings: NightReadings) {
         if (
             (['restingHr', 'hrvMs'] as const).some(
                 (field) => opened?.[field] && !opened.typed?.[field] && !readings[field],
@@ -34,7 +35,9 @@ export function useNightForm(date: LocalDate) {
             ([field, value]) =>
                 value !== undefined && [opened, stored].every((day) => value !== day?.[field as keyof NightReadings]),
         );
-        return saveTypedNight(journal, date, changed.length > 0 ? Object.fromEntries(changed) : undefined);
+        await saveTypedNight(journal, date, changed.length > 0 ? Object.fromEntries(changed) : undefined);
+        // This also takes away the Undo of an earlier deletion, which would now write over the new entry.
+        toast({ text: `Saved ${durationOf(readings.sleepMinutes ?? 0)} of sleep` });
     }
 
     async function remove() {
@@ -50,6 +53,7 @@ export function useNightForm(date: LocalDate) {
     };
     return {
         form: useCheckedForm(nightForm, filled, save),
+        hasSleep: sleepMinutes > 0,
         hasTyped: stored?.typed !== undefined,
         hasRead: (stored?.sleepMinutes ?? stored?.restingHr ?? stored?.hrvMs) !== undefined,
         remove,

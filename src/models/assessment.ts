@@ -11,6 +11,8 @@ export type DataFactor = SignalName | 'load';
 
 export interface Signal {
     reading?: number;
+    /** The device's own figure, where the player typed another. */
+    replaced?: number;
     usual?: number;
     /** How many readings the 28 days before hold. */
     known: number;

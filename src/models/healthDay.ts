@@ -18,7 +18,8 @@ const healthDay = nightReadings.extend({
     wakeTime: clockTime.optional(),
     steps: z.number().optional(),
 });
-export type HealthDay = z.infer<typeof healthDay>;
+/** `replaced` is never stored. It holds the device's readings on a day for which the player typed their own. */
+export type HealthDay = z.infer<typeof healthDay> & { replaced?: NightReadings };
 
 /** What the health store gave, with what the player typed kept beside it so that neither erases the other. */
 export const storedDaySchema = healthDay.extend({ typed: nightReadings.optional() });

@@ -1,5 +1,5 @@
-/** The factor sheet's rows, which add up to the score, and what moved since the day before. */
-import { FACTOR_NAMES, type FactorName } from '../../contract/vocabulary';
+/** The factor sheet's rows, which add up to the score. */
+import type { FactorName } from '../../contract/vocabulary';
 import { FACTOR_WORDS } from '../data/factors';
 import {
     type Assessment,
@@ -10,7 +10,7 @@ import {
     type SignalName,
 } from '../models/assessment';
 import type { Readiness } from '../models/readiness';
-import { capitalise, durationOf, listOf, signed } from '../utils/words';
+import { capitalise, durationOf, listOf } from '../utils/words';
 import { PAIN_CAP, pointsOf } from './readiness';
 import { READINGS_FOR_USUAL } from './signals';
 import { regionsFeeling } from './verdict';
@@ -35,11 +35,12 @@ export function readingText(name: SignalName, value: number): string {
     return name === 'sleep' ? durationOf(value) : `${Math.round(value)}\u00a0${UNITS[name]}`;
 }
 
-export function signalDetail(name: SignalName, { reading, usual, known }: Signal, isToday: boolean): string {
+export function signalDetail(name: SignalName, { reading, usual, known, replaced }: Signal, isToday: boolean): string {
     const usualText = usual && `usual ${name === 'sleep' ? durationOf(usual) : Math.round(usual)}`;
     if (reading !== undefined) {
         const learning = `Learning your usual: ${known} of ${READINGS_FOR_USUAL} nights`;
-        return `${readingText(name, reading)} · ${usualText ?? learning}`;
+        const typed = replaced ? `, typed over your device’s ${readingText(name, replaced)}` : '';
+        return `${readingText(name, reading)}${typed} · ${usualText ?? learning}`;
     }
     if (known === 0 && name !== 'sleep') return `No ${FACTOR_WORDS[name]} from your device`;
     const awaited = name === 'sleep' ? 'Last night is not in yet' : 'Not in yet';
@@ -58,6 +59,7 @@ export function loadDetail(load: Load): string {
 export function breakdownOf({ signals, load, marks }: Assessment, readiness: Readiness, isToday: boolean) {
     const row = (name: FactorName, detail: string): FactorRow => ({ name, detail, points: pointsOf(readiness, name) });
     const bites = ({ points }: FactorRow) => points !== 0;
+    const hurting = regionsFeeling(marks, 'pain');
     const data = [
         ...SIGNAL_NAMES.map((name) => ({ ...row(name, signalDetail(name, signals[name], isToday)), chart: name })),
         { ...row('load', loadDetail(load)), chart: 'load' as const },
@@ -72,33 +74,7 @@ export function breakdownOf({ signals, load, marks }: Assessment, readiness: Rea
             row('stiff', capitalise(listOf(regionsFeeling(marks, 'stiff')))),
             row('sore', capitalise(listOf(regionsFeeling(marks, 'sore')))),
             row('floor', 'The score never goes under 0'),
-            row('painCap', `${capitalise(listOf(regionsFeeling(marks, 'pain')))} · at most ${PAIN_CAP}`),
-        ].filter(bites),
+            row('painCap', `${capitalise(listOf(hurting))} · at most ${PAIN_CAP}`),
+        ].filter((each) => bites(each) || (each.name === 'painCap' && hurting.length > 0)),
     };
-}
-
-/** Points also move when a reading is missing or the cap has less to take off, which is no change in the body. */
-function caveatOn(name: FactorName, { signals, marks }: Assessment, isToday: boolean): string {
-    if (name === 'painCap') return marks.some(({ feel }) => feel === 'pain') ? ' (pain is open)' : '';
-    if (!SIGNAL_NAMES.some((signal) => signal === name && signals[signal].reading === undefined)) return '';
-    return isToday ? ' (not in yet)' : ' (no reading)';
-}
-
-/** For example "Up 8 on yesterday: HRV +11, sleep +7, soreness −10." */
-export function changeSince(
-    earlier: Readiness | undefined,
-    day: Assessment,
-    readiness: Readiness,
-    isToday: boolean,
-): string {
-    const when = isToday ? 'yesterday' : 'the day before';
-    if (!earlier) return `No score ${when} to compare with.`;
-
-    const change = readiness.score - earlier.score;
-    const moves = FACTOR_NAMES.map((name) => ({ name, moved: pointsOf(readiness, name) - pointsOf(earlier, name) }))
-        .filter(({ moved }) => moved !== 0)
-        .sort((a, b) => (change < 0 ? a.moved - b.moved : b.moved - a.moved))
-        .map(({ name, moved }) => `${FACTOR_WORDS[name]}\u00a0${signed(moved)}${caveatOn(name, day, isToday)}`);
-    const total = change === 0 ? `Same as ${when}` : `${change > 0 ? 'Up' : 'Down'} ${Math.abs(change)} on ${when}`;
-    return moves.length === 0 ? `${total}.` : `${total}: ${moves.join(', ')}.`;
 }

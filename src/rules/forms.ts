@@ -73,7 +73,7 @@ function sleepOf(hoursText: string, minutesText: string, context: z.RefinementCt
         return refuse(context, 'Use whole hours here, or clear the minutes', 'hours');
 
     const [, whole, part] = /^\s*(\d+)[.,]([0-5]\d)\D*$/.exec(hoursText) ?? [];
-    if (part && part !== '00' && part !== '25') {
+    if (part && part !== '00') {
         return refuse(
             context,
             `That could mean ${whole} h ${part} or ${hours} hours. Put the minutes in their own box`,

@@ -32,6 +32,7 @@ export function withTyped({ typed, ...read }: StoredDay): HealthDay {
     if (!typed) return read;
     return {
         ...read,
+        replaced: read,
         sleepMinutes: typed.sleepMinutes ?? read.sleepMinutes,
         restingHr: typed.restingHr ?? read.restingHr,
         ...(typed.hrvMs !== undefined && { hrvMs: typed.hrvMs, hrvSource: 'typed' }),
@@ -63,13 +64,16 @@ export function signalOn(name: SignalName, days: readonly HealthDay[], date: Loc
     const history = readings.filter((each) => each.date < date).map(({ value }) => value);
     const usual = history.length >= READINGS_FOR_USUAL ? median(history) : undefined;
     const points = reading === undefined || usual === undefined ? 0 : pointsFor(SCALES[name], reading, usual, history);
-    return { reading, usual, known: history.length, points };
+    const read = days.find((day) => day.date === date)?.replaced?.[SIGNAL_FIELDS[name]];
+    return { reading, replaced: read === reading ? undefined : read, usual, known: history.length, points };
 }
 
-export function isScored(signal: Signal): signal is Required<Signal> {
+type Scored = Signal & { reading: number; usual: number };
+
+export function isScored(signal: Signal): signal is Scored {
     return signal.reading !== undefined && signal.usual !== undefined;
 }
 
-export function isShortSleep(sleep: Signal): sleep is Required<Signal> {
+export function isShortSleep(sleep: Signal): sleep is Scored {
     return isScored(sleep) && sleep.reading / sleep.usual < SHORT_SLEEP;
 }

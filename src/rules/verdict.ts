@@ -58,10 +58,12 @@ function dataReason(readiness: Readiness): string | undefined {
     return clauses.length === 0 ? undefined : `${capitalise(clauses.join('; '))}.`;
 }
 
-function painReason(marks: readonly BodyMark[], { dataScore }: Readiness): string | undefined {
+function painReason(marks: readonly BodyMark[], readiness: Readiness): string | undefined {
     const hurting = regionsFeeling(marks, 'pain');
-    if (hurting.length === 0 || dataScore <= PAIN_CAP) return undefined;
-    return `Pain in ${hurting.length === 1 ? `your ${hurting[0]}` : `${hurting.length} spots`} caps it at ${PAIN_CAP}.`;
+    if (hurting.length === 0) return undefined;
+    const place = hurting.length === 1 ? `your ${hurting[0]}` : `${hurting.length} spots`;
+    const capped = pointsOf(readiness, 'painCap') < 0;
+    return capped ? `Pain in ${place} caps it at ${PAIN_CAP}.` : `You also have pain in ${place}.`;
 }
 
 function feelReason(marks: readonly BodyMark[], readiness: Readiness): string | undefined {

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import Button from '../components/ui/Button';
 import Card from '../components/ui/Card';
 import Line from '../components/ui/Line';
+import Row from '../components/ui/Row';
 import Screen from '../components/ui/Screen';
 import Text from '../components/ui/Text';
 import { useAction } from '../hooks/useAction';
+import { useToday } from '../hooks/useClock';
 import { useHealth } from '../hooks/useHealth';
 import type { ScreenProps } from '../models/routes';
 import { type Remedy, standingOf } from './health/healthWords';
@@ -15,6 +17,7 @@ import ReadProgress from './health/ReadProgress';
 
 export default function HealthScreen({ navigation }: ScreenProps<'Health'>) {
     const health = useHealth();
+    const today = useToday();
     const { title, brief, full = brief, remedies } = standingOf(health);
     const action = useAction(({ does }: Remedy) => health[does]());
     const working = health.status === 'ok';
@@ -39,6 +42,14 @@ export default function HealthScreen({ navigation }: ScreenProps<'Health'>) {
                 </Card>
             ) : (
                 <ReadProgress progress={health.progress} />
+            )}
+            {!working && (
+                <Row
+                    icon="bed-outline"
+                    title="Log last night"
+                    detail="Typed nights give a score too, with no wearable."
+                    onPress={() => navigation.replace('LogNight', { date: today })}
+                />
             )}
             <KindList report={health} />
         </Screen>

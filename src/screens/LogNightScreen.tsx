@@ -4,19 +4,25 @@ import { useState } from 'react';
 import Button from '../components/ui/Button';
 import Columns from '../components/ui/Columns';
 import Field from '../components/ui/Field';
+import Row from '../components/ui/Row';
 import Section from '../components/ui/Section';
 import Text from '../components/ui/Text';
 import { useAction } from '../hooks/useAction';
-import { useToday } from '../hooks/useClock';
+import { useNow, useToday } from '../hooks/useClock';
 import { useNightForm } from '../hooks/useNightForm';
 import type { ScreenProps } from '../models/routes';
+import { shiftDate } from '../utils/dates';
 import { longDate } from '../utils/format';
 import FormScreen from './parts/FormScreen';
 
-export default function LogNightScreen({ route }: ScreenProps<'LogNight'>) {
+/** Before this hour, "last night" may well mean the sleep that ended yesterday. */
+const EARLIEST_MORNING = 4;
+
+export default function LogNightScreen({ navigation, route }: ScreenProps<'LogNight'>) {
     const { date } = route.params;
     const today = useToday();
-    const { form, hasTyped, hasRead, remove } = useNightForm(date);
+    const smallHours = new Date(useNow()).getHours() < EARLIEST_MORNING;
+    const { form, hasSleep, hasTyped, hasRead, remove } = useNightForm(date);
     const [deleted, setDeleted] = useState(false);
     const erase = useAction(() => remove().then(() => setDeleted(true)));
     const number = {
@@ -33,6 +39,15 @@ export default function LogNightScreen({ route }: ScreenProps<'LogNight'>) {
             submitLabel="Save"
             finished={deleted}
         >
+            {smallHours && date === today && !hasSleep && (
+                <Row
+                    icon="weather-night"
+                    tone="amber"
+                    title="Not been to bed yet?"
+                    detail="It is past midnight, so log the sleep that ended yesterday."
+                    onPress={() => navigation.replace('LogNight', { date: shiftDate(date, -1) })}
+                />
+            )}
             <Text variant="detail">
                 The sleep that ended on {longDate(date)}.
                 {hasRead && ' What you type here wins over what your device recorded.'}

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Assessment, DataFactor } from '../../models/assessment';
 import type { Readiness } from '../../models/readiness';
-import { breakdownOf, changeSince, type FactorRow } from '../../rules/breakdown';
+import { breakdownOf, type FactorRow } from '../../rules/breakdown';
+import { changeSince } from '../../rules/changeSince';
 import { BASE_SCORE } from '../../rules/readiness';
 import { colours, GUTTER, space } from '../../theme/tokens';
 import { numberText } from '../../utils/format';

@@ -38,7 +38,11 @@ describe('a signal', () => {
 
     test('takes what was typed over what was read, field by field', () => {
         const day = { date: TODAY, sleepMinutes: 200, restingHr: 50, hrvMs: 60, hrvSource: 'watch' };
-        expect(withTyped({ ...day, typed: { sleepMinutes: 420 } })).toEqual({ ...day, sleepMinutes: 420 });
+        expect(withTyped({ ...day, typed: { sleepMinutes: 420 } })).toEqual({
+            ...day,
+            sleepMinutes: 420,
+            replaced: day,
+        });
     });
 });
 

@@ -42,6 +42,7 @@ describe('last night', () => {
         [{ hours: 'lots' }, /^hours: Enter hours as a number/],
         [{ hours: '-7' }, /^hours: Enter hours as a number/],
         [{ hours: '7.30' }, /^hours: That could mean 7 h 30 or 7.3 hours/],
+        [{ hours: '7.25' }, /^hours: That could mean 7 h 25 or 7.25 hours/],
         [{ hours: '7.5', minutes: '10' }, /^hours: Use whole hours/],
         [{ hours: '8:00', minutes: '30' }, /^hours: Use whole hours/],
         [{ hours: '1 5' }, /^hours: Enter hours as a number/],

@@ -1,4 +1,5 @@
-import { breakdownOf, changeSince, loadDetail } from '../breakdown';
+import { breakdownOf, loadDetail } from '../breakdown';
+import { changeSince } from '../changeSince';
 import { disagreementOf, headlineOf, reasonOf, scoreTone } from '../verdict';
 import { assessed, DATA_80, daysWith, effort, mark, steadyThen } from './coreBuilders';
 
@@ -30,7 +31,11 @@ test.each([
         'Below your usual',
         'Sleep pulls it down; HRV pushes it up.',
     ],
-    [assessed(steadyThen({ sleepMinutes: 300 }), [mark('neck', 'pain')]), 'Below your usual', 'Sleep pulls it down.'],
+    [
+        assessed(steadyThen({ sleepMinutes: 300 }), [mark('neck', 'pain')]),
+        'Below your usual',
+        'Sleep pulls it down. You also have pain in your neck.',
+    ],
     [
         assessed(daysWith('sleepMinutes', [400, 400], 400)),
         'Early estimate',
@@ -73,7 +78,9 @@ test.each([
 test('the change since yesterday names each factor that moved', () => {
     const yesterday = assessed(steadyThen({ sleepMinutes: 525 }));
     const today = assessed(DATA_80, [mark('neck', 'sore')]);
-    expect(change(yesterday, today)).toBe('Up 10 on yesterday: sleep +10, resting heart rate +10, soreness −10.');
+    expect(change(yesterday, today)).toBe(
+        'Up 10 on yesterday. Gained 10 on sleep, 10 on resting heart rate. Lost 10 on soreness.',
+    );
     expect(change(today, today)).toBe('Same as yesterday.');
     expect(change({}, today)).toBe('No score yesterday to compare with.');
 });
@@ -82,13 +89,14 @@ test('a missing reading, or a pain cap with less to take off, does not pass for 
     const pain = [mark('leftHamstring', 'pain')];
     const yesterday = assessed(steadyThen({ sleepMinutes: 525, restingHr: 54 }), pain);
     expect(change(yesterday, assessed(steadyThen({ sleepMinutes: 300 }), pain))).toBe(
-        'Down 10 on yesterday: sleep −30, resting heart rate +10 (not in yet), pain cap +10 (pain is open).',
+        'Down 10 on yesterday. Lost 30 on sleep. Gained 10 on resting heart rate (not in yet), 10 on pain cap (still hurting).',
     );
 });
 
-test('pain is named although soreness has already brought the score to the cap', () => {
+test('pain is named, but not as a cap, once soreness has brought the score that low', () => {
     const day = assessed(steadyThen({ sleepMinutes: 450 }), [mark('leftCalf', 'sore'), mark('neck', 'pain')]);
-    expect(reasonOf(day, day.readiness)).toContain('A sore left calf takes 10 off. Pain in your neck caps it at 40.');
+    expect(reasonOf(day, day.readiness)).toContain('A sore left calf takes 10 off. You also have pain in your neck.');
+    expect(breakdownOf(day, day.readiness, true).feel.at(-1)).toMatchObject({ detail: 'Neck · at most 40', points: 0 });
 });
 
 describe('feel and data disagree', () => {
