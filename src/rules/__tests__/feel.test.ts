@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { sum } from '../../utils/numbers';
-import { breakdownOf, changeSince } from '../breakdown';
+import { breakdownOf } from '../breakdown';
+import { changeSince } from '../changeSince';
 import { withMark } from '../marks';
 import { BASE_SCORE } from '../readiness';
 import { headlineOf, reasonOf } from '../verdict';
