@@ -1,6 +1,5 @@
 /** Builds the API. It keeps no state of its own, so any number of instances can share a database. */
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { fastify, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
@@ -25,6 +24,14 @@ declare module 'fastify' {
     }
 }
 
+/** The API serves JSON and no pages, so it needs no more than these. */
+const SAFETY_HEADERS = {
+    'cache-control': 'no-store',
+    'strict-transport-security': 'max-age=31536000; includeSubDomains',
+    'x-content-type-options': 'nosniff',
+    'x-frame-options': 'DENY',
+};
+
 /** The database must already be migrated. Closing the app closes its connections. */
 export async function buildApp(config: Config): Promise<FastifyInstance> {
     const app = fastify({
@@ -40,17 +47,16 @@ export async function buildApp(config: Config): Promise<FastifyInstance> {
     app.decorate('db', openDatabase(config.databaseUrl));
     app.addHook('onClose', () => app.db.$client.end());
 
-    // The API serves no pages, and the plugin would build that policy afresh for every request.
-    await app.register(helmet, { contentSecurityPolicy: false });
     await app.register(cors, { origin: config.corsOrigins, methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 7200 });
     let closing = false;
     app.addHook('preClose', async () => {
         closing = true;
     });
-    app.addHook('onSend', async (_, reply) => {
-        reply.header('Cache-Control', 'no-store');
+    app.addHook('onSend', (_request, reply, _payload, done) => {
+        reply.headers(SAFETY_HEADERS);
         // Or the caller's kept-alive connection would hold up the shutdown.
         if (closing) reply.header('Connection', 'close');
+        done();
     });
     acceptJson(app);
     app.setValidatorCompiler(validatorCompiler);

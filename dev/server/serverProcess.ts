@@ -10,7 +10,7 @@ export async function startServerProcess(
     settings: Record<string, string>,
     script = require.resolve('../../server/main'),
 ) {
-    const server = spawn(process.execPath, ['--require', 'tsx/cjs', script], {
+    const server = spawn(process.execPath, ['--max-old-space-size=512', '--require', 'tsx/cjs', script], {
         env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...settings },
         stdio: ['ignore', 'pipe', 'inherit'],
     });

@@ -21,18 +21,17 @@ export const CALLER = `
 /** Runs a statement that selects the columns of `CALLER` and any of its own. `values` start at `$2`. */
 export async function queryAsPlayer<Row>(
     { headers, server: { db } }: FastifyRequest,
-    { name, text }: { name: string; text: string },
+    statement: { name: string; text: string },
     values: unknown[] = [],
 ): Promise<{ player: Player; row: Row }> {
     const token = headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
     if (!token) throw signedOut();
     const tokenHash = digest(token);
 
-    const { rows } = await db.$client.query<Row & { user_id: string; stale: boolean }>({
-        name,
-        text,
-        values: [tokenHash, ...values],
-    });
+    const { rows } = await db.$client.query<Row & { user_id: string; stale: boolean }>(statement, [
+        tokenHash,
+        ...values,
+    ]);
     const [row] = rows;
     if (!row) throw signedOut();
     // Noting each use would make every read a write.

@@ -1,5 +1,5 @@
 /** Making and hashing tokens, codes and passwords. */
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash as hashOnce, randomBytes, randomInt } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
 
@@ -12,7 +12,7 @@ export function randomCode(length: number): string {
     return Array.from({ length }, () => CODE_CHARACTERS[randomInt(CODE_CHARACTERS.length)]).join('');
 }
 
-export const digest = (secret: string) => createHash('sha256').update(secret).digest('hex');
+export const digest = (secret: string) => hashOnce('sha256', secret);
 
 // Keyboards differ in how they encode an accented letter.
 export const hashPassword = (password: string) => hash(password.normalize('NFKC'));

@@ -25,5 +25,8 @@ export function acceptJson(app: FastifyInstance): void {
     app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
         text === '' ? done(null, undefined) : parse(request, text, done),
     );
-    app.addHook('preValidation', async (request) => checkValue(request.body, 1));
+    app.addHook('preValidation', (request, _, done) => {
+        checkValue(request.body, 1);
+        done();
+    });
 }

@@ -35,9 +35,9 @@ export function openRoute<Name extends RouteName>(
         },
         handler: async (request, reply) => {
             const answer = await handler(request as RouteRequest<Name>, reply);
-            return replySchema
-                ? reply.type('application/json; charset=utf-8').send(answer)
-                : (reply as FastifyReply).status(204).send();
+            if (replySchema) reply.type('application/json; charset=utf-8');
+            else (reply as FastifyReply).status(204);
+            return replySchema && answer;
         },
     });
 }

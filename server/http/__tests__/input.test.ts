@@ -108,3 +108,11 @@ test('browsers are let in from configured origins only', async () => {
     });
     expect(await preflight('https://other.test')).not.toHaveProperty('access-control-allow-origin');
 });
+
+test.each(['/club', '/nowhere'])('the reply to %s is neither cached nor taken for a page', async (url) => {
+    expect((await send('GET', url)).headers).toMatchObject({
+        'cache-control': 'no-store',
+        'content-type': 'application/json; charset=utf-8',
+        'x-content-type-options': 'nosniff',
+    });
+});
