@@ -36,5 +36,5 @@ export function useCheckedForm<Typed extends FieldValues, Parsed>(
 ) {
     const form = useCheckedFields(schema, defaultValues);
     const { run, busy, problem } = useAction(() => form.handleSubmit(onSubmit)(), { inline: true });
-    return { ...form, submit: () => void run(), busy, problem };
+    return { ...form, submit: run, busy, problem };
 }

@@ -1,13 +1,14 @@
 /** The player's club, and what is read from it. */
 import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { ClubLink } from '../../contract/club';
 import type { RouteInput } from '../../contract/routes';
 import type { Match } from '../../contract/team';
 import { ApiError } from '../models/errors';
 import { activeLink, sharingOf } from '../rules/membership';
-import { MEMBERSHIP } from '../services/storage/formats';
-import { usePlayer, useProfile, useStored } from './usePlayer';
+import { usePlayer, useProfile } from './usePlayer';
 
 const NO_MATCHES: Match[] = [];
 const TURNED_OFF = new ApiError('feature_off', 'Not turned on by your club');
@@ -20,10 +21,19 @@ type Read = keyof typeof READS;
 export const TEAM_KEY = 'team';
 export const teamKey = (clubId: string | undefined, name: Read) => [TEAM_KEY, clubId, name];
 
+/** Many screens use it, so it leaves out what changes with each upload. `heldLink` may be one that is being left. */
 export function useClub() {
-    const { value: membership, loaded } = useStored(MEMBERSHIP);
     const { shareClub } = useProfile().profile;
-    return { membership, loaded, link: activeLink(membership), sharing: sharingOf(membership, shareClub) };
+    return useStore(
+        usePlayer().club.membership,
+        useShallow(({ value, loaded }) => ({
+            loaded,
+            link: activeLink(value),
+            heldLink: value.link,
+            withdrawal: value.withdrawal,
+            sharing: sharingOf(value, shareClub),
+        })),
+    );
 }
 
 /** The link as last known, or null. */

@@ -3,14 +3,16 @@ import { useEffect } from 'react';
 
 import type { Review } from '../../contract/team';
 import { isReviewNews, latestReviewMonth } from '../rules/review';
+import { MEMBERSHIP } from '../services/storage/formats';
 import { useToday } from './useClock';
-import { useClub, useTeamQuery } from './useClub';
-import { usePlayer } from './usePlayer';
+import { useClubLink, useTeamQuery } from './useClub';
+import { usePlayer, useStored } from './usePlayer';
 
 export function useAnnouncedReview(): Review | undefined {
-    const { membership, link } = useClub();
+    const link = useClubLink();
+    const { reviewOpened } = useStored(MEMBERSHIP).value;
     const today = useToday();
-    const due = link?.club.reviewOn === true && isReviewNews(today, membership.reviewOpened);
+    const due = link?.club.reviewOn === true && isReviewNews(today, reviewOpened);
     const { data } = useTeamQuery('review', { params: { month: latestReviewMonth(today) } }, due);
     return due && data?.themes.length ? data : undefined;
 }
@@ -20,12 +22,14 @@ export function useOpenedReview(month: string) {
     const { club } = usePlayer();
     const query = useTeamQuery('review', { params: { month } });
     const shown = Boolean(query.data?.themes.length);
-    const opened = useClub().membership.reviewOpened ?? '';
 
     useEffect(() => {
+        if (!shown) return;
+        const noting = club.change((known) =>
+            month > (known.reviewOpened ?? '') ? { ...known, reviewOpened: month } : known,
+        );
         // If this cannot be saved, Home only goes on announcing it.
-        if (shown && month > opened)
-            void Promise.allSettled([club.change((known) => ({ ...known, reviewOpened: month }))]);
-    }, [club, shown, month, opened]);
+        void Promise.allSettled([noting]);
+    }, [club, shown, month]);
     return query;
 }

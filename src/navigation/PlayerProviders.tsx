@@ -7,6 +7,7 @@ import { useClubSync } from '../hooks/useClubSync';
 import { useHousekeeping } from '../hooks/useHousekeeping';
 import { useAnswerSending } from '../hooks/useOutcomes';
 import { useServerCache } from '../hooks/useServerCache';
+import FormWarmUp from './FormWarmUp';
 
 /** A component of its own, so that its state never redraws a screen. */
 function BackgroundWork() {
@@ -21,6 +22,7 @@ export default function PlayerProviders({ children }: { children: ReactNode }) {
         <PersistQueryClientProvider {...useServerCache()}>
             <OverlayHost>{children}</OverlayHost>
             <BackgroundWork />
+            <FormWarmUp />
         </PersistQueryClientProvider>
     );
 }

@@ -1,6 +1,7 @@
 /** The tab bar: the page's colour under a gradient rule. */
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import FixedText from '../components/ui/FixedText';
@@ -25,17 +26,17 @@ interface TabProps {
     name: keyof TabRoutes;
     chosen: boolean;
     unread?: boolean;
-    onPress(): void;
+    onPick(name: string): void;
 }
 
-function Tab({ name, chosen, unread, onPress }: TabProps) {
+const Tab = memo(function Tab({ name, chosen, unread, onPick }: TabProps) {
     const tone = chosen ? 'accent' : 'soft';
     return (
         <Touchable
             role="tab"
             aria-label={unread ? unreadName(name) : name}
             aria-selected={chosen}
-            onPress={onPress}
+            onPress={() => onPick(name)}
             style={styles.tab}
         >
             <Icon name={ICONS[name]} tone={tone} />
@@ -43,7 +44,7 @@ function Tab({ name, chosen, unread, onPress }: TabProps) {
             {unread && <UnreadDot style={styles.dot} />}
         </Touchable>
     );
-}
+});
 
 /** A component of its own, so that a message redraws no other tab. */
 function TeamTab(props: TabProps) {
@@ -68,7 +69,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
                             key={key}
                             name={name as keyof TabRoutes}
                             chosen={index === state.index}
-                            onPress={() => navigation.navigate(name)}
+                            onPick={navigation.navigate}
                         />
                     );
                 })}

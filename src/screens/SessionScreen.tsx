@@ -18,6 +18,8 @@ import type { ScreenProps } from '../models/routes';
 import { pastDayText } from '../utils/format';
 import FormScreen from './parts/FormScreen';
 
+const EFFORT_ENDS = ['very easy', 'all out'] as const;
+
 export default function SessionScreen({ route }: ScreenProps<'Session'>) {
     const session = route.params?.session;
     const today = useToday();
@@ -73,7 +75,7 @@ export default function SessionScreen({ route }: ScreenProps<'Session'>) {
             >
                 <TenPills
                     label="Effort"
-                    ends={['very easy', 'all out']}
+                    ends={EFFORT_ENDS}
                     value={rpe.field.value}
                     disabled={!settled}
                     onChange={rpe.field.onChange}

@@ -18,7 +18,7 @@ export function createToastStore() {
     return createStore<ToastState>((set, get) => {
         function fresh() {
             function show(message: ToastMessage | undefined) {
-                if (get().show === show) set({ message });
+                if (get().show === show && get().message !== message) set({ message });
             }
             return { message: undefined, show };
         }

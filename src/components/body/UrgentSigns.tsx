@@ -1,4 +1,5 @@
 /** When to get urgent help for one region. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RegionId } from '../../../contract/regions';
@@ -8,7 +9,7 @@ import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Text from '../ui/Text';
 
-export default function UrgentSigns({ region }: { region: RegionId }) {
+export default memo(function UrgentSigns({ region }: { region: RegionId }) {
     return (
         <Card label="Get urgent help with" tone="amber">
             {urgentSigns(region).signs.map((sign) => (
@@ -21,7 +22,7 @@ export default function UrgentSigns({ region }: { region: RegionId }) {
             ))}
         </Card>
     );
-}
+});
 
 const styles = StyleSheet.create({
     sign: { flexDirection: 'row', gap: space.sm },

@@ -1,5 +1,5 @@
 /** Today or yesterday in one tap, or any earlier day from a calendar. */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { LocalDate } from '../../models/time';
@@ -14,7 +14,7 @@ interface Props {
     onChange(date: LocalDate): void;
 }
 
-export default function DayPicker({ today, value, onChange }: Props) {
+export default memo(function DayPicker({ today, value, onChange }: Props) {
     const [picking, setPicking] = useState(false);
     const recent = [today, shiftDate(today, -1)];
     const earlier = !recent.includes(value);
@@ -44,4 +44,4 @@ export default function DayPicker({ today, value, onChange }: Props) {
             {picking && <CalendarSheet value={value} today={today} onPick={pick} onClose={() => setPicking(false)} />}
         </>
     );
-}
+});

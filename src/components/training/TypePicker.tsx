@@ -1,5 +1,5 @@
 /** The kind of session: the likeliest few first, and the rest behind "More". */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { SESSION_TYPES } from '../../data/sessionTypes';
 import type { SessionType } from '../../models/session';
@@ -14,7 +14,7 @@ interface Props {
 
 const SHOWN_AT_FIRST = 5;
 
-export default function TypePicker({ likely, value, onChange }: Props) {
+export default memo(function TypePicker({ likely, value, onChange }: Props) {
     const [all, setAll] = useState(false);
     const types = [...new Set([...likely, ...(Object.keys(SESSION_TYPES) as SessionType[])])];
     const options = types.map((type) => ({ value: type, label: SESSION_TYPES[type].label }));
@@ -26,4 +26,4 @@ export default function TypePicker({ likely, value, onChange }: Props) {
             onChange={(choice) => (choice === 'more' ? setAll(true) : onChange(choice))}
         />
     );
-}
+});

@@ -1,5 +1,5 @@
 /** A form's text field, with its label above and its hint or error below. */
-import { use, useRef } from 'react';
+import { memo, use, useRef } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
@@ -19,7 +19,7 @@ export interface FieldProps<Values extends FieldValues, Parsed> extends Omit<Tex
     limit?: number;
 }
 
-export default function Field<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>) {
+function Field<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>) {
     const { control, name, label, hint, limit = Infinity, ...input } = props;
     const {
         field: { ref, value, onChange, onBlur },
@@ -58,6 +58,9 @@ export default function Field<Values extends FieldValues, Parsed>(props: FieldPr
         </View>
     );
 }
+
+// A form draws itself twice as it opens.
+export default memo(Field) as typeof Field;
 
 const styles = StyleSheet.create({
     field: { gap: space.xs },

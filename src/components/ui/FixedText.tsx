@@ -1,4 +1,5 @@
 /** A figure or word in a place that cannot grow. It is drawn, so large text leaves it whole. Its parent names it. */
+import { memo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 
@@ -14,7 +15,7 @@ interface Props {
     largest?: number;
 }
 
-export default function FixedText({ text, variant, tone = 'text', flush, largest = 1 }: Props) {
+export default memo(function FixedText({ text, variant, tone = 'text', flush, largest = 1 }: Props) {
     const { fontFamily, fontSize } = typeScale[variant];
     const size = fontSize * Math.min(largest, Math.max(1, PixelRatio.getFontScale()));
     // Roomy for our typeface. Where the place is narrower, the drawing shrinks to fit.
@@ -37,7 +38,7 @@ export default function FixedText({ text, variant, tone = 'text', flush, largest
             </Svg>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     place: { maxWidth: '100%', pointerEvents: 'none' },

@@ -1,4 +1,5 @@
 /** A number from 1 to 10 in one tap, for severity and effort. */
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme/tokens';
@@ -20,7 +21,7 @@ const ROWS = [
     [6, 7, 8, 9, 10],
 ];
 
-export default function TenPills({ label, ends, value, onChange, disabled }: Props) {
+export default memo(function TenPills({ label, ends, value, onChange, disabled }: Props) {
     return (
         <View role="radiogroup" aria-label={label} style={styles.grid}>
             {ROWS.map((row) => (
@@ -43,7 +44,7 @@ export default function TenPills({ label, ends, value, onChange, disabled }: Pro
             </Ends>
         </View>
     );
-}
+});
 
 const styles = StyleSheet.create({
     grid: { gap: space.sm },

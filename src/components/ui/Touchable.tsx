@@ -3,12 +3,15 @@ import type { ComponentProps, KeyboardEvent } from 'react';
 import { Platform, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-import { TARGET } from '../../theme/tokens';
+import { colours, TARGET } from '../../theme/tokens';
 
 interface Props extends Omit<ComponentProps<typeof TouchableRipple>, 'style' | 'onPress'> {
     onPress(): void;
     style?: StyleProp<ViewStyle>;
 }
+
+// Left to itself, Paper works these colours out on every render.
+const RIPPLE = `${colours.text}1F`;
 
 /** A browser presses only buttons with Space, which is the usual key for switches, radios and tick boxes too. */
 function spaceKey(press: () => void) {
@@ -24,7 +27,15 @@ function spaceKey(press: () => void) {
 export default function Touchable({ role = 'button', style, children, ...rest }: Props) {
     const keys = Platform.OS === 'web' && role !== 'button' && !rest.disabled && spaceKey(rest.onPress);
     return (
-        <TouchableRipple role={role} borderless {...keys} {...rest} style={[styles.target, style]}>
+        <TouchableRipple
+            role={role}
+            borderless
+            rippleColor={RIPPLE}
+            underlayColor={rest.rippleColor?.toString() ?? RIPPLE}
+            {...keys}
+            {...rest}
+            style={[styles.target, style]}
+        >
             <>{children}</>
         </TouchableRipple>
     );

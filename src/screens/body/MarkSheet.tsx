@@ -47,9 +47,13 @@ export default function MarkSheet({ region, mark, onClose, above, below }: Props
         formState: { isDirty },
     } = useCheckedFields(noteForm, { note: mark?.note ?? '' });
 
-    const { run: finish, problem } = useAction((step: Step) => handleSubmit(({ note }) => step(note).then(onClose))(), {
-        inline: true,
-    });
+    const { run: finish, problem } = useAction(
+        (step: Step) => {
+            const withNote = ({ note }: { note?: string }) => step(note).then(onClose);
+            return isDirty ? handleSubmit(withNote)() : withNote({ note: mark?.note });
+        },
+        { inline: true },
+    );
     const leave = (go: () => void) => (isDirty ? setLeaving({ go }) : go());
 
     async function resolve(open: BodyMark, note: string | undefined) {

@@ -31,7 +31,7 @@ type Exit = keyof typeof QUESTIONS;
 export default function AccountRows() {
     const routes = useRoutes();
     const { signOut, deleteAccount } = useAccount();
-    const { withdrawal } = useClub().membership;
+    const { withdrawal } = useClub();
     const [asking, setAsking] = useState<Exit>();
     const leave = useAction((exit: Exit) => {
         setAsking(undefined);

@@ -19,9 +19,9 @@ const toneOf = (receiving: boolean) => (receiving ? 'accent' : 'soft');
 export default function Destinations() {
     const { email } = usePlayer().account;
     const { shareConsensus, aiEnabled } = useProfile().profile;
-    const { membership, sharing } = useClub();
+    const { heldLink, sharing } = useClub();
     // A club that was left offline stays named until it has let go of the data.
-    const club = membership.link?.club;
+    const club = heldLink?.club;
 
     return (
         <Card label="Where your data goes">

@@ -9,14 +9,14 @@ import type { Sharing } from '../../models/club';
 /** `offDetail` says what is waiting behind the switch. */
 export default function ClubSharingSwitch({ offDetail }: { offDetail?: string }) {
     const { club } = usePlayer();
-    const { membership, link, sharing } = useClub();
+    const { heldLink, link, sharing } = useClub();
     const routes = useRoutes();
     const turnOff = useAction(() => club.withdraw('sharing'));
     const turnOn = () => routes.navigate(link ? 'ClubSharing' : 'ClubCode');
 
-    const name = membership.link?.club.name;
+    const name = heldLink?.club.name;
     const unlinked =
-        membership.link === undefined
+        heldLink === undefined
             ? 'Off on this phone. Go online to see whether you have a club.'
             : 'Off. Link a club with its code first.';
     const details: Record<Sharing, string> = {

@@ -15,7 +15,7 @@ import SharingStep from './SharingStep';
 
 export default function ClubSetupScreen() {
     const { club } = usePlayer();
-    const { membership, link } = useClub();
+    const { heldLink, link } = useClub();
     const { change } = useProfile();
     const finish = useAction(() => change({ setup: 'done' }));
     const back = useAction(() => change({ setup: 'health' }));
@@ -32,7 +32,7 @@ export default function ClubSetupScreen() {
         top: <Steps step={2} of={2} />,
         footer: <Button kind="text" label="Skip" disabled={!settled} onPress={finish.run} />,
     };
-    if (membership.link !== undefined || unreachable) return <CodeStep {...frame} />;
+    if (heldLink !== undefined || unreachable) return <CodeStep {...frame} />;
     return (
         <Screen {...frame}>
             <Loading />

@@ -19,9 +19,9 @@ interface Props extends Omit<ComponentProps<typeof Screen>, 'children'> {
 }
 
 export default function CodeStep({ onLinked, footer, ...screen }: Props) {
-    const { membership, link } = useClub();
+    const { heldLink, withdrawal, link } = useClub();
     const form = useClubCodeForm(onLinked);
-    const name = membership.link?.club.name;
+    const name = heldLink?.club.name;
 
     return (
         <Screen
@@ -46,7 +46,7 @@ export default function CodeStep({ onLinked, footer, ...screen }: Props) {
                 onSubmitEditing={form.submit}
             />
             <Problem message={form.problem} />
-            {membership.withdrawal === 'link' && (
+            {withdrawal === 'link' && (
                 <Row
                     icon="cloud-sync-outline"
                     tone="amber"
