@@ -1,19 +1,13 @@
 /** A sheet for a quick answer, open for as long as it is rendered. It stays above the keyboard. */
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours, space } from '../../theme/tokens';
 import Overlay from './Overlay';
+import Rising from './Rising';
 import SheetContent, { type SheetProps, sheetSurface } from './SheetContent';
 import { FieldScrollContext, useFieldScroll } from './useFieldScroll';
 import { useSettled } from './useSettled';
-
-const RISE = {
-    animationName: { from: { transform: [{ translateY: 96 }] } },
-    animationDuration: 180,
-    animationTimingFunction: 'ease-out',
-} as const;
 
 function Backdrop({ onPress }: { onPress(): void }) {
     const settled = useSettled();
@@ -23,7 +17,6 @@ function Backdrop({ onPress }: { onPress(): void }) {
 export default function Sheet(props: Omit<SheetProps, 'onBack'>) {
     const insets = useSafeAreaInsets();
     const { scroller, content, fields } = useFieldScroll();
-    const still = useReducedMotion();
 
     return (
         <Overlay onEscape={props.onClose}>
@@ -33,7 +26,7 @@ export default function Sheet(props: Omit<SheetProps, 'onBack'>) {
                 keyboardVerticalOffset={-insets.bottom}
                 style={[styles.frame, { paddingTop: insets.top + space.md }]}
             >
-                <Animated.View style={[sheetSurface, styles.sheet, !still && RISE]}>
+                <Rising style={[sheetSurface, styles.sheet]}>
                     <ScrollView
                         ref={scroller}
                         alwaysBounceVertical={false}
@@ -44,7 +37,7 @@ export default function Sheet(props: Omit<SheetProps, 'onBack'>) {
                             <SheetContent ref={content} {...props} />
                         </FieldScrollContext>
                     </ScrollView>
-                </Animated.View>
+                </Rising>
             </KeyboardAvoidingView>
         </Overlay>
     );

@@ -1,5 +1,5 @@
 /** Why a day scored what it did, with each factor's chart a tap away. */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import FactorList from '../../components/readiness/FactorList';
 import FactorTrend from '../../components/readiness/FactorTrend';
@@ -16,10 +16,9 @@ import { longDate } from '../../utils/format';
 import { capitalise } from '../../utils/words';
 
 interface Props {
-    open: boolean;
     week: readonly Assessment[];
     date: LocalDate;
-    onLogNight(): void;
+    onLogNight(date: LocalDate): void;
     onClose(): void;
 }
 
@@ -27,7 +26,7 @@ function Trend(props: { factor: DataFactor; assessment: Assessment; isToday: boo
     return <FactorTrend {...props} points={useTrend(props.factor, props.assessment.date, USUAL_DAYS)} />;
 }
 
-export default function FactorSheet({ open, week, date, onLogNight, onClose }: Props) {
+export default memo(function FactorSheet({ week, date, onLogNight, onClose }: Props) {
     const [charted, setCharted] = useState<DataFactor>();
     const beforeTheWeek = useStoredReadiness(shiftDate(date, -1));
     const index = week.findIndex((day) => day.date === date);
@@ -43,12 +42,7 @@ export default function FactorSheet({ open, week, date, onLogNight, onClose }: P
 
     if (charted) {
         return (
-            <DragSheet
-                open={open}
-                title={capitalise(FACTOR_WORDS[charted])}
-                onBack={() => setCharted(undefined)}
-                onClose={close}
-            >
+            <DragSheet title={capitalise(FACTOR_WORDS[charted])} onBack={() => setCharted(undefined)} onClose={close}>
                 <Trend factor={charted} assessment={assessment} isToday={isToday} />
             </DragSheet>
         );
@@ -57,7 +51,7 @@ export default function FactorSheet({ open, week, date, onLogNight, onClose }: P
     const dayBefore = index === 0 ? beforeTheWeek : week[index - 1]?.readiness;
     const verb = signals.sleep.reading === undefined ? 'Log' : 'Edit';
     return (
-        <DragSheet open={open} title={readiness ? `Why ${readiness.score}?` : 'No score'} onClose={close}>
+        <DragSheet title={readiness ? `Why ${readiness.score}?` : 'No score'} onClose={close}>
             {!isToday && (
                 <Text variant="label" tone="accent">
                     {longDate(date)}
@@ -78,8 +72,8 @@ export default function FactorSheet({ open, week, date, onLogNight, onClose }: P
                 kind="text"
                 icon="bed-outline"
                 label={`${verb} ${isToday ? 'last' : 'that'} night`}
-                onPress={onLogNight}
+                onPress={() => onLogNight(date)}
             />
         </DragSheet>
     );
-}
+});

@@ -2,6 +2,7 @@
 import { memo, startTransition, useCallback, useState } from 'react';
 
 import ScoreCard from '../../components/readiness/ScoreCard';
+import { OpenContext } from '../../components/ui/DragSheet';
 import FixedText from '../../components/ui/FixedText';
 import { useAfterLaunch } from '../../components/ui/useAfterLaunch';
 import WeekStrip from '../../components/ui/WeekStrip';
@@ -45,28 +46,24 @@ export default function ScoreSection() {
     const week = useWeek();
     const [explained, setExplained] = useState<LocalDate>();
     const prepared = useAfterLaunch(300);
+    const close = useCallback(() => setExplained(undefined), []);
     const logNight = useCallback(
         (date: LocalDate) => {
             routes.navigate('LogNight', { date });
-            startTransition(() => setExplained(undefined));
+            startTransition(close);
         },
-        [routes],
+        [routes, close],
     );
     const today = week.at(-1);
     if (!today) return null;
 
-    const date = explained ?? today.date;
     return (
         <>
             <Scores week={week} today={today} onExplain={setExplained} onLogNight={logNight} />
             {(explained || prepared) && (
-                <FactorSheet
-                    open={explained !== undefined}
-                    week={week}
-                    date={date}
-                    onLogNight={() => logNight(date)}
-                    onClose={() => setExplained(undefined)}
-                />
+                <OpenContext value={explained !== undefined}>
+                    <FactorSheet week={week} date={explained ?? today.date} onLogNight={logNight} onClose={close} />
+                </OpenContext>
             )}
         </>
     );
