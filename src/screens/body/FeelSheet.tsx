@@ -21,7 +21,7 @@ interface Props {
     pain: BodyMark | undefined;
     recovering: boolean;
     /** Starts the pain flow, with any note that was just typed. */
-    onHurts(note?: string): Promise<void>;
+    onHurts(note?: string): void;
     onPain(): void;
     onClose(): void;
 }
@@ -53,7 +53,7 @@ export default function FeelSheet({ region, mark, pain, recovering, onHurts, onP
                     </View>
                 </>
             )}
-            below={({ disabled, finish, leave }) => (
+            below={({ disabled, carry, leave }) => (
                 <>
                     {pain ? (
                         <Button
@@ -64,12 +64,7 @@ export default function FeelSheet({ region, mark, pain, recovering, onHurts, onP
                             onPress={() => leave(onPain)}
                         />
                     ) : (
-                        <Button
-                            kind="text"
-                            label="It hurts"
-                            disabled={disabled}
-                            onPress={() => finish((note) => onHurts(note === mark?.note ? undefined : note))}
-                        />
+                        <Button kind="text" label="It hurts" disabled={disabled} onPress={() => carry(onHurts)} />
                     )}
                     {urgentSigns(region).leads && <UrgentSigns region={region} />}
                 </>

@@ -25,6 +25,8 @@ interface Controls {
     disabled: boolean;
     /** Runs a step with the checked note, then closes the sheet. */
     finish(step: Step): void;
+    /** Closes the sheet and goes elsewhere, taking the note along if it was just edited. */
+    carry(go: (edited?: string) => void): void;
     /** Goes elsewhere, after asking if that would lose a note. */
     leave(go: () => void): void;
 }
@@ -54,7 +56,9 @@ export default function MarkSheet({ region, mark, onClose, above, below }: Props
         },
         { inline: true },
     );
+    const carry: Controls['carry'] = (go) => finish(async (note = '') => go(isDirty ? note : undefined));
     const leave = (go: () => void) => (isDirty ? setLeaving({ go }) : go());
+    const controls = { disabled, finish, carry, leave };
 
     async function resolve(open: BodyMark, note: string | undefined) {
         if (isDirty) await actions.setNote(open, note);
@@ -74,7 +78,7 @@ export default function MarkSheet({ region, mark, onClose, above, below }: Props
     return (
         <Sheet title={regionTitle(region)} onClose={() => leave(onClose)}>
             <FieldGroup>
-                {above({ disabled, finish, leave })}
+                {above(controls)}
                 <Problem message={problem} />
                 <NoteField control={control} />
                 {mark && isDirty && (
@@ -101,7 +105,7 @@ export default function MarkSheet({ region, mark, onClose, above, below }: Props
                     />
                 </Columns>
             )}
-            {below({ disabled, finish, leave })}
+            {below(controls)}
         </Sheet>
     );
 }

@@ -14,7 +14,7 @@ import { markedWhen } from './markWords';
 interface Props {
     mark: BodyMark;
     /** Goes through the pain flow again, with the note if it was just edited. */
-    onChange(note?: string): Promise<void>;
+    onChange(note?: string): void;
     onFeel(): void;
     onClose(): void;
 }
@@ -26,7 +26,7 @@ export default function PainSheet({ mark, onChange, onFeel, onClose }: Props) {
             region={mark.region}
             mark={mark}
             onClose={onClose}
-            above={({ disabled, finish }) => (
+            above={({ disabled, carry }) => (
                 <Ends>
                     <Text variant="control" tone="pain">
                         {markedWhen(mark, today)}
@@ -36,7 +36,7 @@ export default function PainSheet({ mark, onChange, onFeel, onClose }: Props) {
                         label="Change"
                         spoken="Change the type or severity"
                         disabled={disabled}
-                        onPress={() => finish((note) => onChange(note === mark.note ? undefined : (note ?? '')))}
+                        onPress={() => carry(onChange)}
                     />
                 </Ends>
             )}

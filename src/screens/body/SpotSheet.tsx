@@ -21,7 +21,7 @@ export default memo(function SpotSheet({ spot, onClose }: { spot: Spot; onClose(
     const routes = useRoutes();
     const [onPain, setOnPain] = useState(startOnPain);
 
-    const logPain = async (note?: string) => routes.navigate('Pain', { region: spot.region, note });
+    const logPain = (note?: string) => routes.navigate('Pain', { region: spot.region, note });
 
     if (onPain && spot.pain) {
         return <PainSheet mark={spot.pain} onChange={logPain} onFeel={() => setOnPain(false)} onClose={onClose} />;
